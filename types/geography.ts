@@ -9,14 +9,7 @@ export type Bounds = readonly [number, number, number, number];
 export type FeatureKind = 'state' | 'capital' | 'river' | 'lake' | 'peak' | 'range' | 'island';
 
 export type RegionId =
-  | 'all'
-  | 'northeast'
-  | 'southeast'
-  | 'midwest'
-  | 'southwest'
-  | 'west'
-  | 'great-lakes'
-  | 'hawaii';
+  'all' | 'northeast' | 'southeast' | 'midwest' | 'southwest' | 'west' | 'great-lakes' | 'hawaii';
 
 export interface PeakFacts {
   elevationFt: number;

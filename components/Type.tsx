@@ -1,0 +1,25 @@
+import { Text, type TextProps } from 'react-native';
+import type { ColorName } from '@/constants/colors';
+import { textStyles } from '@/constants/theme';
+import { useColors } from '@/hooks/useColors';
+
+interface Props extends TextProps {
+  kind?: keyof typeof textStyles;
+  color?: ColorName;
+  centered?: boolean;
+}
+
+const base = { flexShrink: 1 };
+const center = { textAlign: 'center' } as const;
+
+/** All text in the app. It follows the system text size up to 200%, and wraps to fit. */
+export function Type({ kind = 'body', color = 'text', centered, style, ...rest }: Props) {
+  const colors = useColors();
+  return (
+    <Text
+      maxFontSizeMultiplier={2}
+      style={[base, textStyles[kind], { color: colors[color] }, centered && center, style]}
+      {...rest}
+    />
+  );
+}
