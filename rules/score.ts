@@ -7,7 +7,7 @@ export interface Score {
   total: number;
 }
 
-export function scoreOf(items: readonly AttemptItem[]): Score {
+export function scoreOf(items: readonly Pick<AttemptItem, 'result'>[]): Score {
   const score = { correct: 0, wrong: 0, hinted: 0, total: items.length };
   for (const { result } of items) if (result) score[result] += 1;
   return score;
@@ -18,7 +18,7 @@ export function accuracyOf({ correct, total }: Pick<Score, 'correct' | 'total'>)
   return total === 0 ? 0 : Math.round((correct * 100) / total);
 }
 
-export function isMissed({ result }: AttemptItem): boolean {
+export function isMissed({ result }: Pick<AttemptItem, 'result'>): boolean {
   return result === 'wrong' || result === 'hinted';
 }
 

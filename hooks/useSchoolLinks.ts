@@ -1,0 +1,1 @@
+export function useSchoolLinks(_open: (screen: 'Home' | 'Round') => void): void {}

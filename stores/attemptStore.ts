@@ -1,0 +1,61 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { LastSeen } from '@/rules/plans';
+import { lastSeenIn, pastAttemptOf, withStart } from '@/rules/progress';
+import type { ActivityType, Attempt } from '@/types/activity';
+import { loadHistory } from './history';
+import {
+  closeAttempt,
+  setProgress,
+  setUnfinishedRound,
+  useProgressStore,
+  useUnfinishedRounds,
+} from './progressStore';
+import { useRosterStore } from './rosterStore';
+import { useSessionStore } from './sessionStore';
+
+/** Called on every change of a round. Between its first and last, it only queues one write. */
+export function saveAttempt(attempt: Attempt): void {
+  const { learnerId } = attempt;
+  if (learnerId === null) return keepForGuest(attempt);
+
+  const progress = useProgressStore.getState()[learnerId];
+  if (!progress || progress.lastAttemptId === attempt.id) return;
+  const unfinished = useUnfinishedRounds.getState()[learnerId];
+  if (unfinished && unfinished.id !== attempt.id) {
+    closeAttempt(learnerId, unfinished);
+    return saveAttempt(attempt);
+  }
+  if (attempt.state !== 'inProgress') {
+    closeAttempt(learnerId, attempt);
+    return;
+  }
+  if (!unfinished) {
+    setProgress(learnerId, withStart(progress, attempt, useRosterStore.getState().assignments));
+  }
+  setUnfinishedRound(learnerId, attempt);
+}
+
+function keepForGuest(attempt: Attempt): void {
+  if (attempt.state === 'inProgress') return;
+  useSessionStore.setState(({ guestAttempts }) => ({
+    guestAttempts: [pastAttemptOf(attempt), ...guestAttempts],
+  }));
+}
+
+/** Null while the calling screen is covered, so that answering does not render it again. */
+export function useResumableAttempt(): Attempt | null {
+  const isFocused = useIsFocused();
+  const learnerId = useSessionStore((session) => session.learnerId);
+  return useUnfinishedRounds(
+    (rounds) => (isFocused && learnerId ? rounds[learnerId] : null) ?? null,
+  );
+}
+
+export async function loadLastSeen(activityType: ActivityType): Promise<LastSeen> {
+  const { learnerId, guestAttempts } = useSessionStore.getState();
+  const progress = learnerId ? useProgressStore.getState()[learnerId] : undefined;
+  if (!learnerId || !progress) return lastSeenIn(guestAttempts, activityType);
+  const unfinished = useUnfinishedRounds.getState()[learnerId];
+  const history = await loadHistory(learnerId, progress);
+  return lastSeenIn(unfinished ? [pastAttemptOf(unfinished), ...history] : history, activityType);
+}

@@ -1,0 +1,17 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+/** The screens behind the PIN. An editor without an id makes a new record. */
+export type AdultRoutes = {
+  Dashboard: undefined;
+  LearnerEditor: { id?: string };
+  LearnerProgress: { id: string };
+  Assignments: undefined;
+  AssignmentEditor: { id?: string };
+  Settings: undefined;
+  ChangePin: undefined;
+};
+
+export type AdultScreenProps<Name extends keyof AdultRoutes> = NativeStackScreenProps<
+  AdultRoutes,
+  Name
+>;
