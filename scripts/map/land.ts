@@ -1,0 +1,121 @@
+import type { Bounds } from '../../types/geography';
+import { intersect } from './clip';
+import { atEachLevel, DETAIL, type Level } from './detail';
+import { dissolve } from './dissolve';
+import { ALASKA_FRAME, type Layout, layOut, type PanelName, panelOf } from './layout';
+import { required } from './lookup';
+import type { NaturalEarth } from './naturalEarth';
+import {
+  type Area,
+  boundsOf,
+  largestPolygon,
+  type Pair,
+  distanceToLines,
+  overlap,
+  rectangle,
+  within,
+} from './plane';
+import { simplifyAlone, simplifyLine, simplifyTogether } from './simplify';
+
+/** Enough to fill a tall phone and a wide one. */
+const WORLD: Bounds = [-500, -850, 1500, 1550];
+const WORLD_DEGREES: Bounds = [-215, -30, -8, 84];
+/** Only islets of Hawaii lie west of this. */
+const HAWAII_WEST_LIMIT = -161;
+const ABROAD = 'abroad';
+
+export interface Ground {
+  /** By postal code, with D.C. */
+  states: Map<string, Area>;
+  neighbors: Area;
+  insetNeighbors: Area;
+}
+
+export interface Land extends Record<Level, Ground> {
+  layout: Layout;
+  /** The states in `[lon, lat]`. */
+  degrees: Map<string, Area>;
+}
+
+function statesInDegrees(source: NaturalEarth): Map<string, Area> {
+  const records = source.states.filter(({ field }) => field('adm0_a3') === 'USA');
+  return new Map(
+    records.map(({ field, area }) => {
+      const code = field('postal');
+      return [
+        code,
+        area.filter((polygon) => code !== 'HI' || boundsOf(polygon)[0] > HAWAII_WEST_LIMIT),
+      ];
+    }),
+  );
+}
+
+function foreignLand(source: NaturalEarth): Area {
+  return source.countries.flatMap(({ field, area }) => {
+    // Russia comes in two halves that meet at 180°; cutting it also joins them.
+    if (field('ADM0_A3') === 'RUS') return intersect(area, rectangle(WORLD_DEGREES));
+    if (field('ADM0_A3') === 'USA') return [];
+    return area.filter((polygon) => {
+      const [west, south, east, north] = boundsOf(polygon);
+      return within(WORLD_DEGREES, [west, south]) && within(WORLD_DEGREES, [east, north]);
+    });
+  });
+}
+
+/** Hawaii's islands fill a screen by themselves, so at full detail they keep every point. */
+export const simplifyIslands = (islands: Area, level: Level): Area =>
+  level === 'fine' ? islands : islands.flatMap((island) => simplifyAlone([island], level));
+
+/** Simplifies states along with the foreign land around them, which loses detail with distance. */
+function simplifyPanel(states: Map<string, Area>, foreign: Area, frame: Bounds) {
+  const home = [...states.values()].flat();
+  const homePoints = new Set(home.flat(2).map(String));
+  const roughEdge = largestPolygon(dissolve(home))
+    .slice(0, 1)
+    .map((ring) => simplifyLine(ring, () => 5));
+  const slackAt = (point: Pair) =>
+    homePoints.has(String(point)) ? 0 : Math.min(0.1 + distanceToLines(point, roughEdge) / 90, 3.5);
+  const inView = foreign.filter((polygon) => overlap(frame, boundsOf(polygon)));
+
+  return atEachLevel((level) => {
+    const areas = simplifyTogether(
+      new Map([...states, [ABROAD, inView]]),
+      (point) => DETAIL[level].tolerance + slackAt(point),
+    );
+    const abroad = intersect(areas.get(ABROAD) ?? [], rectangle(frame));
+    areas.delete(ABROAD);
+    return { states: areas, abroad };
+  });
+}
+
+export function buildLand(source: NaturalEarth): Land {
+  const degrees = statesInDegrees(source);
+  const layout = layOut(degrees);
+  const statesIn = (panel: PanelName) =>
+    new Map(
+      [...degrees]
+        .filter(([code]) => panelOf(code) === panel)
+        .map(([code, area]) => [code, layout[panel].area(area)]),
+    );
+
+  const foreign = foreignLand(source);
+  // Alaska is also drawn where it really is, so that Canada has no cut edge.
+  const aroundMainland = dissolve([...foreign, ...required(degrees.get('AK'), 'Alaska')]);
+  const mainland = simplifyPanel(statesIn('mainland'), layout.mainland.area(aroundMainland), WORLD);
+  const alaska = simplifyPanel(statesIn('alaska'), layout.alaska.area(foreign), ALASKA_FRAME);
+  const hawaii = required(statesIn('hawaii').get('HI'), 'Hawaii');
+
+  const groundAt = (level: Level): Ground => ({
+    states: new Map([
+      ...mainland[level].states,
+      ...alaska[level].states,
+      ['HI', simplifyIslands(hawaii, level)],
+    ]),
+    neighbors: mainland[level].abroad,
+    insetNeighbors: alaska[level].abroad,
+  });
+  return { layout, degrees, ...atEachLevel(groundAt) };
+}
+
+export const landOf = (ground: Ground, include: (code: string) => boolean): Area =>
+  dissolve([...ground.states].flatMap(([code, area]) => (include(code) ? area : [])));

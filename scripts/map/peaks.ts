@@ -1,0 +1,60 @@
+import { compassPart } from './compass';
+import { commonFacts, type Entry, stateId, stateName, toPoint } from './entry';
+import { findIslands } from './islands';
+import type { Land } from './land';
+import { panelOf } from './layout';
+import { required } from './lookup';
+import { givesAway } from './names';
+import { encloses, type Pair } from './plane';
+import { listIn, pointIn, tables } from './tables';
+
+function whereIs(place: Pair, state: string, land: Land): string {
+  if (state !== 'HI') {
+    return `${compassPart(place, required(land.degrees.get(state), state))} ${stateName(state)}`;
+  }
+  const island = required(
+    findIslands(land).find(({ degrees }) => encloses(degrees.flat(), place)),
+    `island at ${place}`,
+  );
+  // "Big Island" avoids saying Hawaii twice.
+  const [islandName = island.name] = listIn(island.other_names);
+  const peaksThere = tables.peaks.filter(({ lat, lon }) =>
+    encloses(island.degrees.flat(), pointIn(`${lat} ${lon}`)),
+  );
+  const part = peaksThere.length > 1 ? compassPart(place, island.degrees) : 'Island of';
+  return `${part} ${islandName}, ${stateName(state)}`;
+}
+
+export function buildPeaks(land: Land): Entry[] {
+  return tables.peaks.map((row) => {
+    const states = listIn(row.states);
+    const home = required(states[0], `state of ${row.name}`);
+    const otherNames = listIn(row.other_names);
+    const place = pointIn(`${row.lat} ${row.lon}`);
+    const elevationFt = Number(row.elevation_ft);
+    const range = givesAway(row.range, [row.name, ...otherNames]) ? '' : row.range;
+    return {
+      feature: {
+        ...commonFacts('peak', row.name, states, otherNames),
+        stateId: stateId(home),
+        labelPoint: toPoint(land.layout[panelOf(home)].point(place)),
+        description: [
+          whereIs(place, home, land),
+          range,
+          `${elevationFt.toLocaleString('en-US')} feet`,
+        ]
+          .filter(Boolean)
+          .join(', '),
+        peak: {
+          elevationFt,
+          lat: place[1],
+          lon: place[0],
+          famous: row.famous === 'yes',
+          range: row.range || undefined,
+          highPointOf: row.high_point_of ? stateId(row.high_point_of) : undefined,
+        },
+      },
+      longitude: place[0],
+    };
+  });
+}
