@@ -6,9 +6,9 @@ export type Level = 'fine' | 'coarse' | 'sketch';
 
 /** In map units: how far an outline may move, and the grid that its points are rounded to. */
 export const DETAIL: Record<Level, { tolerance: number; grid: number }> = {
-  fine: { tolerance: 0.075, grid: 0.05 },
-  coarse: { tolerance: 0.42, grid: 0.1 },
-  sketch: { tolerance: 2.5, grid: 1 },
+  fine: { tolerance: 0.09, grid: 0.05 },
+  coarse: { tolerance: 0.48, grid: 0.1 },
+  sketch: { tolerance: 2.8, grid: 1 },
 };
 
 export const atEachLevel = <Value>(make: (level: Level) => Value): Record<Level, Value> => ({

@@ -7,6 +7,7 @@ import { required } from './lookup';
 import type { NaturalEarth } from './naturalEarth';
 import {
   type Area,
+  areaSize,
   boundsOf,
   largestPolygon,
   type Pair,
@@ -19,7 +20,7 @@ import { simplifyAlone, simplifyLine, simplifyTogether } from './simplify';
 
 /** Enough to fill a tall phone and a wide one. */
 const WORLD: Bounds = [-500, -850, 1500, 1550];
-const WORLD_DEGREES: Bounds = [-215, -30, -8, 84];
+const WORLD_DEGREES: Bounds = [-215, -60, -8, 84];
 /** Only islets of Hawaii lie west of this. */
 const HAWAII_WEST_LIMIT = -161;
 const ABROAD = 'abroad';
@@ -66,22 +67,37 @@ function foreignLand(source: NaturalEarth): Area {
 export const simplifyIslands = (islands: Area, level: Level): Area =>
   level === 'fine' ? islands : islands.flatMap((island) => simplifyAlone([island], level));
 
+/** For each point of the states, tolerances at which its smallest state and island keep a shape. */
+function toleranceCaps(states: Area[]) {
+  const caps = new Map<string, { state: number; island: number }>();
+  for (const area of [...states].sort((a, b) => areaSize(b) - areaSize(a))) {
+    const state = Math.sqrt(areaSize(area)) / 18;
+    for (const polygon of area) {
+      // The floor lets the Aleutians and the Keys through, and not every rock.
+      const island = Math.max(Math.sqrt(areaSize([polygon])) / 4, 0.2);
+      for (const point of polygon.flat()) caps.set(String(point), { state, island });
+    }
+  }
+  return caps;
+}
+
 /** Simplifies states along with the foreign land around them, which loses detail with distance. */
 function simplifyPanel(states: Map<string, Area>, foreign: Area, frame: Bounds) {
   const home = [...states.values()].flat();
-  const homePoints = new Set(home.flat(2).map(String));
+  const caps = toleranceCaps([...states.values()]);
   const roughEdge = largestPolygon(dissolve(home))
     .slice(0, 1)
     .map((ring) => simplifyLine(ring, () => 5));
-  const slackAt = (point: Pair) =>
-    homePoints.has(String(point)) ? 0 : Math.min(0.1 + distanceToLines(point, roughEdge) / 90, 3.5);
+  const slackAt = (point: Pair) => 0.1 + Math.min(distanceToLines(point, roughEdge) / 70, 4.5);
   const inView = foreign.filter((polygon) => overlap(frame, boundsOf(polygon)));
 
   return atEachLevel((level) => {
-    const areas = simplifyTogether(
-      new Map([...states, [ABROAD, inView]]),
-      (point) => DETAIL[level].tolerance + slackAt(point),
-    );
+    const { tolerance } = DETAIL[level];
+    const areas = simplifyTogether(new Map([...states, [ABROAD, inView]]), (point) => {
+      const cap = caps.get(String(point));
+      if (cap === undefined) return tolerance + slackAt(point) * (level === 'fine' ? 1 : 1.8);
+      return Math.min(tolerance, level === 'sketch' ? cap.state : cap.island);
+    });
     const abroad = intersect(areas.get(ABROAD) ?? [], rectangle(frame));
     areas.delete(ABROAD);
     return { states: areas, abroad };

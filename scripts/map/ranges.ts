@@ -51,13 +51,14 @@ function softOutline(loose: Area, codes: string[], land: Land): Area {
     (polygon) => polygon.filter((ring, index) => index === 0 || ringSize(ring) > GREAT_LAKE_SIZE),
   );
   const softness = Math.min(Math.sqrt(areaSize(loose)) / 12, 4.5);
-  const soft = new Raster(grow(boundsOf(loose.flat()), 3 * softness), CELL_SIZE)
-    // Forbidden ground pushes the edge away, so it curves short of a coast and is not cut by it.
-    .sample(() => -0.6)
-    .paint(allowed, 0)
-    .paint(intersect(loose, allowed), 1)
-    .blur(softness)
-    .above(0.5);
+  const blurred = (area: Area, sigma: number, threshold: number) =>
+    new Raster(grow(boundsOf(loose.flat()), 3 * softness), CELL_SIZE)
+      .paint(area, 1)
+      .blur(sigma)
+      .above(threshold);
+  // Stopping short of every coast and inlet lets the edge curve there and not be cut.
+  const inland = blurred(allowed, softness / 4, 0.95);
+  const soft = blurred(intersect(blurred(loose, softness, 0.5), inland), softness / 2.5, 0.5);
   return withoutHoles(intersect(soft, allowed)).filter(
     (polygon) => areaSize([polygon]) > areaSize(soft) * SCRAP,
   );

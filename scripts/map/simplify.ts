@@ -69,7 +69,7 @@ export function simplifyTogether(
 
 /** A small shape gets a smaller tolerance, so it can still be recognised when shown alone. */
 export function toleranceFor(lines: Line[], level: Level): Tolerance {
-  const tolerance = Math.min(DETAIL[level].tolerance, spanOf(lines) / 60);
+  const tolerance = Math.min(DETAIL[level].tolerance, spanOf(lines) / 50);
   return () => tolerance;
 }
 
