@@ -11,9 +11,16 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: 'org.usgeographylearning.app',
     supportsTablet: true,
+    entitlements: { 'com.apple.developer.ClassKit-environment': 'production' },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyTrackingDomains: [],
+      NSPrivacyCollectedDataTypes: [],
+    },
   },
   android: {
     package: 'org.usgeographylearning.app',
+    allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/images/adaptive-icon.png',
       monochromeImage: './assets/images/adaptive-icon.png',
@@ -22,6 +29,8 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/images/favicon.png' },
   plugins: [
+    './plugins/withOfflineRelease',
+    './plugins/withStorageSize',
     [
       'expo-splash-screen',
       {

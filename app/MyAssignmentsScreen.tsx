@@ -1,10 +1,34 @@
+import { AssignmentRow } from '@/components/AssignmentRow';
+import { EmptyNote } from '@/components/EmptyNote';
 import { Page } from '@/components/Page';
+import { PageList } from '@/components/PageList';
+import { useAssigned } from '@/hooks/useAssigned';
+import { wholePlan } from '@/rules/plans';
+import { startRound } from '@/stores/roundStore';
+import { useSessionStore } from '@/stores/sessionStore';
 import type { ScreenProps } from '@/types/navigation';
+import type { Assignment } from '@/types/records';
 
 export function MyAssignmentsScreen({ navigation }: ScreenProps<'MyAssignments'>) {
+  const learnerId = useSessionStore((session) => session.learnerId);
+  const assigned = useAssigned(learnerId);
+  const start = (assignment: Assignment) => {
+    if (!navigation.isFocused()) return;
+    startRound(wholePlan(assignment, { assignmentId: assignment.id }));
+    navigation.navigate('Round');
+  };
+  const line = learnerId
+    ? 'When an adult gives you one, it will be here. Until then, pick any topic on Home.'
+    : 'Guest has no assignments. An adult can make you a profile with the lock button on Home.';
+
   return (
-    <Page title="MyAssignments" onBack={navigation.goBack}>
-      {null}
+    <Page title="My Assignments" onBack={navigation.goBack} scrolls={false}>
+      <PageList
+        items={assigned}
+        keyOf={({ assignment }) => assignment.id}
+        renderRow={(item) => <AssignmentRow {...item} onPress={() => start(item.assignment)} />}
+        empty={<EmptyNote icon="clipboard-outline" title="No assignments" line={line} />}
+      />
     </Page>
   );
 }

@@ -51,7 +51,9 @@ const decodeRound = v.parser(
   ),
 );
 
-export const learnerPrefix = (learnerId: string) => `${KEY_PREFIX}learner:${learnerId}:`;
+export const EVERY_LEARNER_PREFIX = `${KEY_PREFIX}learner:`;
+
+export const learnerPrefix = (learnerId: string) => `${EVERY_LEARNER_PREFIX}${learnerId}:`;
 
 export function progressSlot(learnerId: string): Slot<Progress> {
   return { key: `${learnerPrefix(learnerId)}progress`, decode: decodeProgress };

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
-import { KEY_PREFIX, seal, unseal, type Slot, type Unreadable } from './envelope';
+import { seal, unseal, type Slot, type Unreadable } from './envelope';
 
 interface StorageStatus {
   /** Why the queue has stopped: a write failed, or another browser tab wrote first. */
@@ -14,7 +14,7 @@ export const useStorageStatus = create<StorageStatus>(() => ({ stopped: null, un
 type Write = { key: string; text: string };
 /** Removes every key that starts with `prefix`. */
 type Erase = { prefix: string };
-export type Change = Write | Erase;
+type Change = Write | Erase;
 
 /** Stored strictly in order, so that stopping anywhere leaves a state that the app was once in. */
 let queue: Change[] = [];
@@ -22,8 +22,9 @@ let draining: Promise<void> | null = null;
 /** What this run last read or wrote under each key. */
 const lastKnown = new Map<string, string | null>();
 
+const isErase = (change: Change) => 'prefix' in change;
 const touches = (change: Change, key: string) =>
-  'key' in change ? change.key === key : key.startsWith(change.prefix);
+  isErase(change) ? key.startsWith(change.prefix) : change.key === key;
 
 /** Null when nothing is stored, and also when it cannot be read: see `isUnreadable`. */
 export async function read<Value>(slot: Slot<Value>): Promise<Value | null> {
@@ -31,7 +32,7 @@ export async function read<Value>(slot: Slot<Value>): Promise<Value | null> {
   let text: string | null;
   const pending = queue.filter((change) => touches(change, key)).at(-1);
   if (pending) {
-    text = 'text' in pending ? pending.text : null;
+    text = isErase(pending) ? null : pending.text;
   } else {
     const before = lastKnown.get(key);
     try {
@@ -39,6 +40,7 @@ export async function read<Value>(slot: Slot<Value>): Promise<Value | null> {
     } catch {
       return markUnreadable(key, 'damaged');
     }
+    // A write that landed during the read knows better.
     if (lastKnown.get(key) === before) lastKnown.set(key, text);
   }
   if (text === null) return null;
@@ -61,18 +63,20 @@ export function isUnreadable({ key }: { key: string }): boolean {
 export function write<Value>(slot: Slot<Value>, value: Value): void {
   if (isUnreadable(slot)) return;
   const last = queue.at(-1);
-  if (last && 'key' in last && last.key === slot.key) queue.pop();
+  if (last && !isErase(last) && last.key === slot.key) queue.pop();
   queue.push(seal(slot, value));
   void flush();
 }
 
 /**
- * Stores a deletion ahead of all that waits, and drops the waiting writes that it replaces.
+ * Stores a deletion ahead of the writes that wait, and drops those that it replaces.
  * Deleting is how space is freed, so it cannot wait behind a write that does not fit.
  */
 export function writeDeletion(changes: Change[]): void {
   const survives = (key: string) => !changes.some((change) => touches(change, key));
-  queue = [...changes, ...queue.filter((change) => !('key' in change) || survives(change.key))];
+  const earlierDeletions = queue.splice(0, queue.map(isErase).lastIndexOf(true) + 1);
+  const waiting = queue.filter((change) => isErase(change) || survives(change.key));
+  queue = [...earlierDeletions, ...changes, ...waiting];
   useStorageStatus.setState(({ unreadable }) => ({
     unreadable: Object.fromEntries(Object.entries(unreadable).filter(([key]) => survives(key))),
   }));
@@ -89,7 +93,7 @@ async function drain(): Promise<void> {
   let stopped: StorageStatus['stopped'] = null;
   try {
     for (let next = queue[0]; next && !stopped; next = queue[0]) {
-      if ('prefix' in next) await erase(next);
+      if (isErase(next)) await erase(next);
       else if (!(await replace(next))) stopped = 'stale';
       if (!stopped) queue = queue.filter((change) => change !== next);
     }
@@ -109,7 +113,7 @@ async function replace({ key, text }: Write): Promise<boolean> {
 }
 
 async function erase({ prefix }: Erase): Promise<void> {
-  const isErased = (key: string) => key.startsWith(KEY_PREFIX) && key.startsWith(prefix);
+  const isErased = (key: string) => key.startsWith(prefix);
   const keys = (await AsyncStorage.getAllKeys()).filter(isErased);
   if (keys.length > 0) await AsyncStorage.multiRemove(keys);
   for (const key of [...lastKnown.keys()].filter(isErased)) lastKnown.delete(key);

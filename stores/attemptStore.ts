@@ -11,6 +11,7 @@ import {
   useUnfinishedRounds,
 } from './progressStore';
 import { useRosterStore } from './rosterStore';
+import { reportToSchool } from './schoolStore';
 import { useSessionStore } from './sessionStore';
 
 /** Called on every change of a round. Between its first and last, it only queues one write. */
@@ -27,7 +28,7 @@ export function saveAttempt(attempt: Attempt): void {
   }
   if (attempt.state !== 'inProgress') {
     closeAttempt(learnerId, attempt);
-    return;
+    return reportToSchool(learnerId, attempt);
   }
   if (!unfinished) {
     setProgress(learnerId, withStart(progress, attempt, useRosterStore.getState().assignments));

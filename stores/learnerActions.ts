@@ -2,13 +2,22 @@ import { NO_PROGRESS } from '@/rules/progress';
 import { learnersSlot } from '@/services/deviceSlots';
 import { seal } from '@/services/envelope';
 import { learnerPrefix } from '@/services/learnerSlots';
-import { write, writeDeletion } from '@/services/storage';
+import { isUnreadable, write, writeDeletion } from '@/services/storage';
 import type { Learner } from '@/types/records';
 import { newId } from '@/utils/newId';
 import { useProgressStore, useUnfinishedRounds } from './progressStore';
 import { useRosterStore } from './rosterStore';
 import { useSessionStore } from './sessionStore';
 import { changeSettings, useSettingsStore } from './settingsStore';
+
+const MOST_LEARNERS = 200;
+
+export function whyNoNewLearner(): string | null {
+  if (isUnreadable(learnersSlot))
+    return 'The saved learners could not be read, so none can be added.';
+  if (useRosterStore.getState().learners.length < MOST_LEARNERS) return null;
+  return `This device holds up to ${MOST_LEARNERS} learners. Delete one to add another.`;
+}
 
 /** Adds a learner, or changes the one with this id. */
 export function saveLearner(fields: Pick<Learner, 'name' | 'color'>, id?: string): void {

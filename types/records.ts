@@ -21,6 +21,9 @@ export interface Assignment extends Activity {
   createdAt: number;
 }
 
+/** What an adult chooses of an assignment. */
+export type AssignmentFields = Omit<Assignment, 'id' | 'createdAt'>;
+
 export type AssignmentStatus = 'open' | 'inProgress' | 'done' | 'late';
 
 /** One learner's part in one assignment. `late` depends on the clock, so it is never stored. */

@@ -1,10 +1,43 @@
-import { Page } from '@/components/Page';
+import { usePreventRemove } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+import { openEveryProgress } from '@/stores/progressStore';
+import { chooseLearner } from '@/stores/sessionStore';
+import { useSettingsStore } from '@/stores/settingsStore';
 import type { ScreenProps } from '@/types/navigation';
+import { AdultStack } from './AdultStack';
+import { GateScreen } from './GateScreen';
 
+/** The adult screens exist only while this is unlocked, so no route or link can reach one. */
 export function AdultsScreen({ navigation }: ScreenProps<'Adults'>) {
-  return (
-    <Page title="Adults" onBack={navigation.goBack}>
-      {null}
-    </Page>
-  );
+  const [gate, setGate] = useState<'unopened' | 'open' | 'relocked'>('unopened');
+
+  useEffect(() => {
+    const lock = () => setGate((now) => (now === 'open' ? 'relocked' : now));
+    const appState = AppState.addEventListener(
+      'change',
+      (state) => state === 'background' && lock(),
+    );
+    const stopWatchingBlur = navigation.addListener('blur', lock);
+    return () => {
+      appState.remove();
+      stopWatchingBlur();
+    };
+  }, [navigation]);
+
+  // The mode or the learners may have changed, so going back starts over from the first screen.
+  usePreventRemove(gate !== 'unopened', ({ data: { action } }) => {
+    if (action.type !== 'GO_BACK' && action.type !== 'POP') return navigation.dispatch(action);
+    void chooseLearner(null);
+    const name = useSettingsStore.getState().adultMode ? 'ProfilePicker' : 'Home';
+    navigation.reset({ routes: [{ name }] });
+  });
+
+  const unlock = async () => {
+    await openEveryProgress();
+    setGate(AppState.currentState === 'background' ? 'relocked' : 'open');
+  };
+
+  if (gate === 'open') return <AdultStack />;
+  return <GateScreen onBack={navigation.goBack} onUnlock={() => void unlock()} />;
 }

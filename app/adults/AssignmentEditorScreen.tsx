@@ -1,0 +1,127 @@
+import { useState } from 'react';
+import { ActivityChoices } from '@/components/adults/ActivityChoices';
+import { DeleteButton } from '@/components/adults/DeleteButton';
+import { DueDateChoice } from '@/components/adults/DueDateChoice';
+import { EditorPage } from '@/components/adults/EditorPage';
+import { FormField } from '@/components/adults/FormField';
+import { LearnerChoices } from '@/components/adults/LearnerChoices';
+import { useDraft } from '@/hooks/useDraft';
+import { DEFAULT_TARGET_ACCURACY } from '@/rules/assignments';
+import { checkTargetAccuracy, checkTitle } from '@/rules/forms';
+import { activityOf, activityTitle, defaultScope } from '@/rules/scope';
+import {
+  deleteAssignment,
+  isAttempted,
+  saveAssignment,
+  whyNoNewAssignment,
+} from '@/stores/assignmentActions';
+import { useProgressStore } from '@/stores/progressStore';
+import { useRosterStore } from '@/stores/rosterStore';
+import type { AdultScreenProps } from '@/types/adultNavigation';
+import { showToast } from '@/utils/toast';
+import { listInWords } from '@/utils/words';
+
+function startingValues(id: string | undefined) {
+  const { learners, assignments } = useRosterStore.getState();
+  const saved = assignments.find((assignment) => assignment.id === id);
+  const isChosen = (learnerId: string) =>
+    saved ? useProgressStore.getState()[learnerId]?.targets[saved.id] : learners.length === 1;
+  return {
+    /** Null until the adult types one: until then it follows the activity. */
+    title: saved && saved.title !== activityTitle(saved) ? saved.title : null,
+    activity: activityOf(saved ?? { activityType: 'find', ...defaultScope('peaks', 'all') }),
+    targetAccuracy: String(saved?.targetAccuracy ?? DEFAULT_TARGET_ACCURACY),
+    dueAt: saved?.dueAt ?? null,
+    learnerIds: learners.map((learner) => learner.id).filter(isChosen),
+  };
+}
+
+export function AssignmentEditorScreen({
+  navigation,
+  route,
+}: AdultScreenProps<'AssignmentEditor'>) {
+  const { id } = route.params;
+  const { values, change, release, question } = useDraft('AssignmentEditor', id, () =>
+    startingValues(id),
+  );
+  const { activity, dueAt, learnerIds } = values;
+  const [hasTried, setHasTried] = useState(false);
+  const locked = id !== undefined && isAttempted(id);
+  const typedTitle = values.title ?? activityTitle(activity);
+  const title = checkTitle(typedTitle);
+  const target = checkTargetAccuracy(values.targetAccuracy);
+  const hasNobody = learnerIds.length === 0;
+  const faults = [
+    title.problem && 'the title',
+    target.problem && 'the target',
+    hasNobody && 'the learners',
+  ].filter((fault) => typeof fault === 'string');
+
+  const leave = () => {
+    release();
+    navigation.goBack();
+  };
+  const save = () => {
+    setHasTried(true);
+    if (!title.value || !target.value || hasNobody || !navigation.isFocused()) return;
+    saveAssignment(
+      { ...activity, title: title.value, targetAccuracy: target.value, dueAt },
+      learnerIds,
+      id,
+    );
+    leave();
+  };
+
+  return (
+    <EditorPage
+      title={id ? 'Edit assignment' : 'New assignment'}
+      refusal={id ? null : whyNoNewAssignment()}
+      problem={hasTried && faults.length > 0 && `Not saved. Check ${listInWords(faults)}.`}
+      onSave={save}
+      question={question}
+    >
+      <FormField
+        label="Title"
+        value={typedTitle}
+        problem={hasTried && title.problem}
+        onChangeText={(typed) => change({ title: typed })}
+        selectTextOnFocus={values.title === null}
+      />
+      <FormField
+        label="Target accuracy (50–100%)"
+        value={values.targetAccuracy}
+        problem={hasTried && target.problem}
+        onChangeText={(typed) => change({ targetAccuracy: typed })}
+        inputMode="numeric"
+      />
+      <ActivityChoices
+        activity={activity}
+        locked={locked}
+        onChange={(next) => change({ activity: next })}
+      />
+      <DueDateChoice dueAt={dueAt} onChange={(next) => change({ dueAt: next })} />
+      <LearnerChoices
+        learnerIds={learnerIds}
+        problem={hasTried && hasNobody && 'Choose at least one learner.'}
+        note={
+          locked
+            ? 'A learner you take off loses their status here, and keeps their attempts.'
+            : undefined
+        }
+        onChange={(next) => change({ learnerIds: next })}
+      />
+      {id && (
+        <DeleteButton
+          label="Delete assignment"
+          question="Delete this assignment?"
+          consequence="It is taken off every learner’s list. Their attempts are kept."
+          onConfirm={() => {
+            leave();
+            deleteAssignment(id);
+            showToast('Assignment deleted');
+          }}
+        />
+      )}
+    </EditorPage>
+  );
+}

@@ -1,0 +1,58 @@
+import { Button } from '@/components/Button';
+import { EmptyNote } from '@/components/EmptyNote';
+import { Page } from '@/components/Page';
+import { PageList } from '@/components/PageList';
+import { Row } from '@/components/Row';
+import { dueInWords } from '@/rules/dates';
+import { activityTitle } from '@/rules/scope';
+import { useProgressStore } from '@/stores/progressStore';
+import { useRosterStore } from '@/stores/rosterStore';
+import type { AdultScreenProps } from '@/types/adultNavigation';
+import type { Assignment } from '@/types/records';
+
+export function AssignmentsScreen({ navigation }: AdultScreenProps<'Assignments'>) {
+  const { learners, assignments } = useRosterStore();
+  const everyone = useProgressStore();
+  const hasLearners = learners.length > 0;
+
+  const renderRow = (assignment: Assignment) => {
+    const { id, title, targetAccuracy, dueAt } = assignment;
+    const targets = Object.values(everyone).flatMap((progress) => progress?.targets[id] ?? []);
+    const done = targets.filter(({ status }) => status === 'done').length;
+    const lines = [
+      activityTitle(assignment),
+      `Target ${targetAccuracy}%. ${dueInWords(dueAt)}.`,
+      targets.length > 0 ? `Done by ${done} of ${targets.length}` : 'Assigned to no one',
+    ];
+    const detail = lines.filter((line) => line !== title).join('\n');
+    return (
+      <Row
+        title={title}
+        detail={detail}
+        onPress={() => navigation.navigate('AssignmentEditor', { id })}
+      />
+    );
+  };
+  const add = () => navigation.navigate(hasLearners ? 'AssignmentEditor' : 'LearnerEditor', {});
+  const line = hasLearners
+    ? 'Choose an activity, a target and who should do it.'
+    : 'An assignment needs someone to do it. Add a learner first.';
+
+  return (
+    <Page
+      title="Assignments"
+      onBack={navigation.goBack}
+      scrolls={false}
+      footer={
+        <Button icon="add" label={hasLearners ? 'New assignment' : 'Add learner'} onPress={add} />
+      }
+    >
+      <PageList
+        items={[...assignments].reverse()}
+        keyOf={({ id }) => id}
+        renderRow={renderRow}
+        empty={<EmptyNote icon="clipboard-outline" title="No assignments yet" line={line} />}
+      />
+    </Page>
+  );
+}

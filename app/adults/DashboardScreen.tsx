@@ -1,0 +1,82 @@
+import { useEffect, useState } from 'react';
+import { AdultModeSwitch } from '@/components/adults/AdultModeSwitch';
+import { LearnerRow } from '@/components/adults/LearnerRow';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { EmptyNote } from '@/components/EmptyNote';
+import { Page } from '@/components/Page';
+import { PageList } from '@/components/PageList';
+import { Row } from '@/components/Row';
+import { Section } from '@/components/Section';
+import { useDraftStore } from '@/stores/draftStore';
+import { useRosterStore } from '@/stores/rosterStore';
+import { useSettingsStore } from '@/stores/settingsStore';
+import type { AdultScreenProps } from '@/types/adultNavigation';
+
+export function DashboardScreen({ navigation }: AdultScreenProps<'Dashboard'>) {
+  const learners = useRosterStore((roster) => roster.learners);
+  const [wasModeOff] = useState(() => !useSettingsStore.getState().adultMode);
+
+  // Returns to an editor that the gate closed with unsaved entries.
+  useEffect(() => {
+    const { draft } = useDraftStore.getState();
+    if (draft) navigation.navigate(draft.screen, { id: draft.id });
+  }, [navigation]);
+
+  const header = (
+    <>
+      {wasModeOff && (
+        <Card>
+          <AdultModeSwitch />
+        </Card>
+      )}
+      <Card>
+        <Row
+          icon="clipboard-outline"
+          title="Assignments"
+          onPress={() => navigation.navigate('Assignments')}
+        />
+        <Row
+          divided
+          icon="settings-outline"
+          title="Settings"
+          onPress={() => navigation.navigate('Settings')}
+        />
+      </Card>
+      <Section title="Learners">{null}</Section>
+    </>
+  );
+  return (
+    <Page
+      title="Adult Dashboard"
+      onBack={navigation.goBack}
+      scrolls={false}
+      footer={
+        <Button
+          icon="add"
+          label="Add learner"
+          onPress={() => navigation.navigate('LearnerEditor', {})}
+        />
+      }
+    >
+      <PageList
+        header={header}
+        items={learners}
+        keyOf={({ id }) => id}
+        renderRow={(learner) => (
+          <LearnerRow
+            learner={learner}
+            onPress={() => navigation.navigate('LearnerProgress', { id: learner.id })}
+          />
+        )}
+        empty={
+          <EmptyNote
+            icon="people-outline"
+            title="No learners yet"
+            line="Add a learner to save their progress and give them assignments."
+          />
+        }
+      />
+    </Page>
+  );
+}

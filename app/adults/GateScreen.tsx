@@ -1,0 +1,31 @@
+import { useState } from 'react';
+import { NewPin } from '@/components/adults/NewPin';
+import { PinCheck } from '@/components/adults/PinCheck';
+import { EmptyNote } from '@/components/EmptyNote';
+import { Page } from '@/components/Page';
+import { Type } from '@/components/Type';
+import { settingsSlot } from '@/services/deviceSlots';
+import { isUnreadable } from '@/services/storage';
+import { useSettingsStore } from '@/stores/settingsStore';
+
+export function GateScreen({ onBack, onUnlock }: { onBack: () => void; onUnlock: () => void }) {
+  const [hasPin] = useState(() => useSettingsStore.getState().pinHash !== '');
+  return (
+    <Page title="Adults only" onBack={onBack}>
+      {isUnreadable(settingsSlot) ? (
+        <EmptyNote
+          icon="lock-closed-outline"
+          title="The saved PIN could not be read"
+          line="The adult screens stay locked, and every activity still works. Restart or update the app. Reinstalling it clears the PIN and all the records."
+        />
+      ) : (
+        <>
+          <Type color="secondaryText">
+            Profiles, assignments and settings are kept behind a PIN.
+          </Type>
+          {hasPin ? <PinCheck onRight={onUnlock} /> : <NewPin onSet={onUnlock} />}
+        </>
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,90 @@
+import { useState } from 'react';
+import { AttemptRow } from '@/components/adults/AttemptRow';
+import { TopicAccuracy } from '@/components/adults/TopicAccuracy';
+import { AssignmentRow } from '@/components/AssignmentRow';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { EmptyNote } from '@/components/EmptyNote';
+import { Page } from '@/components/Page';
+import { PageList } from '@/components/PageList';
+import { Row } from '@/components/Row';
+import { Section } from '@/components/Section';
+import { useAssigned } from '@/hooks/useAssigned';
+import { useHistory } from '@/hooks/useHistory';
+import { useRosterStore } from '@/stores/rosterStore';
+import type { AdultScreenProps } from '@/types/adultNavigation';
+
+const ASSIGNMENTS_AT_FIRST = 5;
+const ASSIGNMENTS_MORE = 25;
+
+export function LearnerProgressScreen({ navigation, route }: AdultScreenProps<'LearnerProgress'>) {
+  const { id } = route.params;
+  const name = useRosterStore(
+    ({ learners }) => learners.find((learner) => learner.id === id)?.name,
+  );
+  const assigned = useAssigned(id);
+  const [shown, setShown] = useState(ASSIGNMENTS_AT_FIRST);
+  const { attempts, loadMore } = useHistory(id);
+
+  const header = (
+    <>
+      <TopicAccuracy learnerId={id} />
+      <Section title="Assignments">
+        {assigned.length === 0 && (
+          <Card>
+            <Row
+              title="Nothing assigned yet"
+              detail="Add one under Assignments on the dashboard."
+            />
+          </Card>
+        )}
+        {assigned.slice(0, shown).map((item) => (
+          <Card key={item.assignment.id}>
+            <AssignmentRow {...item} />
+          </Card>
+        ))}
+        {assigned.length > shown && (
+          <Button
+            kind="plain"
+            label="Show more assignments"
+            onPress={() => setShown(shown + ASSIGNMENTS_MORE)}
+          />
+        )}
+      </Section>
+      <Section title="Attempts">{null}</Section>
+    </>
+  );
+  return (
+    <Page
+      title={name ?? ''}
+      onBack={navigation.goBack}
+      scrolls={false}
+      actions={
+        <Button
+          kind="plain"
+          size="small"
+          text="Edit"
+          label="Edit learner"
+          onPress={() => navigation.navigate('LearnerEditor', { id })}
+        />
+      }
+    >
+      <PageList
+        header={header}
+        items={attempts ?? []}
+        keyOf={(attempt) => attempt.id}
+        renderRow={(attempt) => <AttemptRow attempt={attempt} />}
+        onEndReached={attempts ? loadMore : undefined}
+        empty={
+          attempts && (
+            <EmptyNote
+              icon="map-outline"
+              title="No attempts yet"
+              line="Each round played under this profile will be listed here."
+            />
+          )
+        }
+      />
+    </Page>
+  );
+}

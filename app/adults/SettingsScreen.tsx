@@ -1,0 +1,60 @@
+import { AdultModeSwitch } from '@/components/adults/AdultModeSwitch';
+import { DeleteButton } from '@/components/adults/DeleteButton';
+import { SchoolSharing } from '@/components/adults/SchoolSharing';
+import { SwitchRow } from '@/components/adults/SwitchRow';
+import { Card } from '@/components/Card';
+import { Page } from '@/components/Page';
+import { Row } from '@/components/Row';
+import { Section } from '@/components/Section';
+import { resetAllData } from '@/stores/reset';
+import { changeSettings, useSettingsStore } from '@/stores/settingsStore';
+import type { AdultScreenProps } from '@/types/adultNavigation';
+import { showToast } from '@/utils/toast';
+
+export function SettingsScreen({ navigation }: AdultScreenProps<'Settings'>) {
+  const reduceMotion = useSettingsStore((settings) => settings.reduceMotion);
+  const reset = () => {
+    resetAllData();
+    navigation.getParent()?.goBack();
+    showToast('All data was reset');
+  };
+  return (
+    <Page title="Settings" onBack={navigation.goBack}>
+      <Section title="Adults">
+        <Card>
+          <AdultModeSwitch />
+          <Row
+            divided
+            icon="keypad-outline"
+            title="Change PIN"
+            onPress={() => navigation.navigate('ChangePin')}
+          />
+        </Card>
+      </Section>
+      <Section title="Display">
+        <Card>
+          <SwitchRow
+            icon="flash-off-outline"
+            title="Reduce motion"
+            detail="The device’s own setting also applies."
+            on={reduceMotion}
+            onChange={(on) => changeSettings({ reduceMotion: on })}
+          />
+        </Card>
+      </Section>
+      <SchoolSharing />
+      <Section
+        title="Data"
+        note="Records are kept on this device. Nothing is sent to the developer."
+      >
+        <DeleteButton
+          label="Reset all data"
+          question="Reset all data?"
+          consequence="Every learner, assignment and attempt is deleted, along with the PIN and these settings."
+          confirmLabel="Reset"
+          onConfirm={reset}
+        />
+      </Section>
+    </Page>
+  );
+}

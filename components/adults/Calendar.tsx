@@ -1,0 +1,113 @@
+import { addMonths } from 'date-fns/addMonths';
+import { format } from 'date-fns/format';
+import { isSameMonth } from 'date-fns/isSameMonth';
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { IconButton } from '@/components/IconButton';
+import { Overlay } from '@/components/Overlay';
+import { Touch } from '@/components/Touch';
+import { Type } from '@/components/Type';
+import { corner, gap } from '@/constants/theme';
+import { useColors } from '@/hooks/useColors';
+import { dueAtOf, weeksOf } from '@/rules/dates';
+
+const WEEKDAYS = ['Su', 'Mo', 'Tu', 'We', 'Th', 'Fr', 'Sa'];
+
+interface Props {
+  dueAt: number | null;
+  onPick: (dueAt: number) => void;
+  onClose: () => void;
+}
+
+/** A modal month of days from today on. The platforms' own pickers have no web counterpart. */
+export function Calendar({ dueAt, onPick, onClose }: Props) {
+  const colors = useColors();
+  const [today] = useState(() => dueAtOf(Date.now()));
+  const [month, setMonth] = useState(() => new Date(Math.max(dueAt ?? today, today)));
+
+  const renderDay = (day: Date | null, weekday: number) => {
+    if (!day) return <View key={weekday} style={styles.cell} />;
+    const end = dueAtOf(day);
+    const isChosen = end === dueAt;
+    const marks = `${end === today ? ', today' : ''}${isChosen ? ', chosen' : ''}`;
+    return (
+      <Touch
+        key={weekday}
+        label={format(day, 'EEEE, MMMM d, yyyy') + marks}
+        disabled={end < today}
+        onPress={() => onPick(end)}
+        style={[
+          styles.cell,
+          end === today && { borderWidth: 1, borderColor: colors.accent },
+          isChosen && { backgroundColor: colors.accentText },
+        ]}
+      >
+        <Type kind="control" color={isChosen ? 'onFill' : 'text'} maxFontSizeMultiplier={1.6}>
+          {day.getDate()}
+        </Type>
+      </Touch>
+    );
+  };
+
+  return (
+    <Overlay label="Due date" onClose={onClose} style={styles.overlay}>
+      <Card style={styles.card}>
+        <ScrollView contentContainerStyle={styles.content}>
+          <View style={styles.row}>
+            <IconButton
+              icon="chevron-back"
+              label="Previous month"
+              disabled={isSameMonth(month, today)}
+              onPress={() => setMonth(addMonths(month, -1))}
+            />
+            <Type
+              kind="heading"
+              role="heading"
+              aria-level={1}
+              aria-live="polite"
+              centered
+              style={styles.fill}
+            >
+              {format(month, 'MMMM yyyy')}
+            </Type>
+            <IconButton
+              icon="chevron-forward"
+              label="Next month"
+              onPress={() => setMonth(addMonths(month, 1))}
+            />
+          </View>
+          <View aria-hidden style={styles.row}>
+            {WEEKDAYS.map((name) => (
+              <Type key={name} kind="tag" color="secondaryText" centered style={styles.fill}>
+                {name}
+              </Type>
+            ))}
+          </View>
+          {weeksOf(month).map((week, index) => (
+            <View key={index} style={styles.row}>
+              {week.map(renderDay)}
+            </View>
+          ))}
+          <Button kind="plain" label="Cancel" onPress={onClose} />
+        </ScrollView>
+      </Card>
+    </Overlay>
+  );
+}
+
+// Seven days of 44 pt only just fit a 320 pt phone, so there is no room for Dialog's margins.
+const styles = StyleSheet.create({
+  overlay: { margin: gap.xxs, alignItems: 'center' },
+  card: { width: '100%', maxWidth: 350, maxHeight: '100%', borderRadius: corner.dialog },
+  content: { paddingVertical: gap.xxs },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  fill: { flex: 1 },
+  cell: {
+    width: `${100 / 7}%`,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: corner.control,
+  },
+});

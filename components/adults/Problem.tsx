@@ -1,0 +1,21 @@
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/components/Icon';
+import { Type } from '@/components/Type';
+import { gap } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+
+/** What is wrong with an entry, shown and spoken. Nothing without a text. */
+export function Problem({ text }: { text?: string | null | false }) {
+  useAnnouncement(text || null);
+  if (!text) return null;
+  return (
+    <View testID="problem" style={styles.line}>
+      <Icon name="alert-circle" color="wrong" />
+      <Type kind="detail" color="wrong">
+        {text}
+      </Type>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ line: { flexDirection: 'row', gap: gap.xxs } });

@@ -1,0 +1,33 @@
+import { Card } from '@/components/Card';
+import { Row } from '@/components/Row';
+import { Section } from '@/components/Section';
+import { Type } from '@/components/Type';
+import { TOPIC_IDS, TOPICS } from '@/constants/activities';
+import { accuracyOf } from '@/rules/score';
+import { useProgressStore } from '@/stores/progressStore';
+import { withCommas } from '@/utils/words';
+
+export function TopicAccuracy({ learnerId }: { learnerId: string }) {
+  const topics = useProgressStore((everyone) => everyone[learnerId]?.topics);
+  const played = TOPIC_IDS.flatMap((topic) => (topics?.[topic] ? { topic, ...topics[topic] } : []));
+  return (
+    <Section
+      title="Accuracy by topic"
+      note="Counts finished rounds only, and not Quick 10 or missed-only rounds."
+    >
+      <Card>
+        {played.length === 0 && <Row title="No full round finished yet" />}
+        {played.map(({ topic, ...sums }, index) => (
+          <Row
+            key={topic}
+            testID="topic-accuracy"
+            divided={index > 0}
+            title={TOPICS[topic].label}
+            detail={`${withCommas(sums.correct)} of ${withCommas(sums.total)} correct`}
+            trailing={<Type kind="heading">{accuracyOf(sums)}%</Type>}
+          />
+        ))}
+      </Card>
+    </Section>
+  );
+}
