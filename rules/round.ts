@@ -10,6 +10,7 @@ import type {
 } from '@/types/activity';
 import { shuffled, type Random } from './random';
 import { activityOf } from './scope';
+import { doneCount } from './score';
 
 const TRIES_BEFORE_REVEAL: Record<ActivityType, number> = { find: 3, spell: 1, puzzle: Infinity };
 const LONGEST_ABSENCE_MS = minutesToMilliseconds(30);
@@ -63,6 +64,11 @@ export function beginRound(
 
 export function currentItem(round: Attempt): AttemptItem {
   return round.items[round.current]!;
+}
+
+/** The 7 of "7/12". */
+export function positionOf(round: Attempt): number {
+  return doneCount(round.items) + (currentItem(round).stage === 'open' ? 1 : 0);
 }
 
 /** Time played by `now`, for a round that is on screen. A clock set back adds nothing. */

@@ -1,13 +1,10 @@
 import { ACTIVITY_LABELS, PEAK_SET_LABELS, REGION_LABELS, TOPICS } from '@/constants/activities';
 import { featuresOfKind } from '@/geo/catalog';
+import { inRegion } from '@/geo/framing';
 import type { Activity, PeakSetId, Scope, TopicId } from '@/types/activity';
 import type { Feature, RegionId } from '@/types/geography';
 
 const FEWEST_FEATURES = 3;
-
-export function inRegion(feature: Feature, region: RegionId): boolean {
-  return region === 'all' || feature.regions.includes(region);
-}
 
 function inPeakSet({ peak }: Feature, peakSet: PeakSetId | null): boolean {
   if (peakSet === 'famous') return peak?.famous === true;

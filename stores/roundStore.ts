@@ -1,6 +1,15 @@
 import { create } from 'zustand';
-import { advanceRound, beginRound, type RoundEvent, type RoundPlan } from '@/rules/round';
-import type { Attempt } from '@/types/activity';
+import { featureById } from '@/geo/catalog';
+import {
+  advanceRound,
+  beginRound,
+  currentItem,
+  type RoundEvent,
+  type RoundPlan,
+} from '@/rules/round';
+import type { Attempt, AttemptItem } from '@/types/activity';
+import type { Feature } from '@/types/geography';
+import { feelAnswer } from '@/utils/haptics';
 import { newId } from '@/utils/newId';
 import { saveAttempt } from './attemptStore';
 import { useSessionStore } from './sessionStore';
@@ -30,4 +39,19 @@ export function startRound(plan: RoundPlan): void {
 /** Takes up a stored round. False when it had waited too long, and is now abandoned. */
 export function resumeRound(stored: Attempt): boolean {
   return commit(advanceRound(stored, { type: 'return' }, Date.now())).state === 'inProgress';
+}
+
+/** Answers the open item. Returns it as it then stands, or null when no item was open. */
+export function answerRound(right: boolean, typed?: string): AttemptItem | null {
+  const before = useRoundStore.getState().round;
+  if (before?.state !== 'inProgress' || currentItem(before).stage !== 'open') return null;
+  feelAnswer(right);
+  return commit(advanceRound(before, { type: 'answer', right, typed }, Date.now())).items[
+    before.current
+  ]!;
+}
+
+/** Read when a finger lands, so that handlers need not be made anew for each item. */
+export function askedFeature(): Feature {
+  return featureById(currentItem(useRoundStore.getState().round!).featureId);
 }

@@ -1,0 +1,109 @@
+import { StyleSheet, View } from 'react-native';
+import { Avatar } from '@/components/Avatar';
+import { Badge } from '@/components/Badge';
+import { Button } from '@/components/Button';
+import { Card, useCardStyle } from '@/components/Card';
+import { ResumeCard } from '@/components/home/ResumeCard';
+import { TopicTile } from '@/components/home/TopicTile';
+import { Icon } from '@/components/Icon';
+import { IconButton } from '@/components/IconButton';
+import { ScenePicture } from '@/components/map/ScenePicture';
+import { Page } from '@/components/Page';
+import { Row } from '@/components/Row';
+import { Section } from '@/components/Section';
+import { Touch } from '@/components/Touch';
+import { Type } from '@/components/Type';
+import { TOPIC_IDS } from '@/constants/activities';
+import { gap } from '@/constants/theme';
+import { useCurrentLearner } from '@/hooks/useCurrentLearner';
+import { useOpenAssignmentCount } from '@/hooks/useOpenAssignmentCount';
+import { useSettingsStore } from '@/stores/settingsStore';
+import type { Scene } from '@/types/map';
+import type { ScreenProps } from '@/types/navigation';
+
+const WHOLE_COUNTRY: Scene = { ground: 'states', region: 'all', features: [] };
+
+export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
+  const learner = useCurrentLearner();
+  const adultMode = useSettingsStore((state) => state.adultMode);
+  const openCount = useOpenAssignmentCount();
+  const cardStyle = useCardStyle();
+  const name = learner?.name ?? 'Guest';
+  const switchProfile = () => navigation.reset({ routes: [{ name: 'ProfilePicker' }] });
+  const who = (
+    <>
+      <Avatar learner={learner} size={28} />
+      <Type kind="control" numberOfLines={1}>
+        {name}
+      </Type>
+    </>
+  );
+
+  return (
+    <Page
+      title="US Geography"
+      actions={
+        <>
+          {adultMode ? (
+            <Touch label={`${name}, switch profile`} onPress={switchProfile} style={styles.who}>
+              {who}
+              <Icon name="chevron-down" size={16} />
+            </Touch>
+          ) : (
+            <View style={styles.who}>{who}</View>
+          )}
+          <IconButton
+            icon="lock-closed-outline"
+            label="Adults"
+            onPress={() => navigation.navigate('Adults')}
+          />
+        </>
+      }
+    >
+      <View style={styles.cards}>
+        <ResumeCard onResumed={() => navigation.navigate('Round')} />
+        <Touch
+          label="Explore the map"
+          onPress={() => navigation.navigate('Explore')}
+          style={cardStyle}
+        >
+          <ScenePicture scene={WHOLE_COUNTRY} />
+          <Row
+            leading={<Icon name="compass" size={24} color="accent" />}
+            title="Explore the map"
+            trailing={<Icon name="chevron-forward" size={18} />}
+          />
+        </Touch>
+        <Card>
+          <Row
+            leading={<Icon name="clipboard" size={24} color="accent" />}
+            title="My Assignments"
+            label={`My Assignments, ${openCount} open`}
+            trailing={
+              <Badge text={`${openCount} open`} tone={openCount > 0 ? 'accent' : 'neutral'} />
+            }
+            onPress={() => navigation.navigate('MyAssignments')}
+          />
+        </Card>
+      </View>
+      <Section title="Practice">
+        <View style={styles.tiles}>
+          {TOPIC_IDS.map((topic) => (
+            <TopicTile
+              key={topic}
+              topic={topic}
+              onPress={() => navigation.navigate('Setup', { topic })}
+            />
+          ))}
+        </View>
+      </Section>
+      <Button kind="plain" label="Map credits" onPress={() => navigation.navigate('Credits')} />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  who: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '38%' },
+  cards: { gap: gap.xs },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: gap.xs },
+});

@@ -1,0 +1,75 @@
+import {
+  createNavigationContainerRef,
+  DefaultTheme,
+  NavigationContainer,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState } from 'react';
+import { useColors, useIsDark } from '@/hooks/useColors';
+import { useReducedMotion } from '@/hooks/useReducedMotion';
+import { useSchoolLinks } from '@/hooks/useSchoolLinks';
+import { useSettingsStore } from '@/stores/settingsStore';
+import type { Routes } from '@/types/navigation';
+import { AdultsScreen } from './adults/AdultsScreen';
+import { CreditsScreen } from './CreditsScreen';
+import { ExploreScreen } from './ExploreScreen';
+import { HomeScreen } from './HomeScreen';
+import { MyAssignmentsScreen } from './MyAssignmentsScreen';
+import { ProfilePickerScreen } from './ProfilePickerScreen';
+import { RoundScreen } from './RoundScreen';
+import { SetupScreen } from './SetupScreen';
+
+const Stack = createNativeStackNavigator<Routes>();
+const navigation = createNavigationContainerRef<Routes>();
+
+// A swipe from the edge would fight with panning the map.
+const MAP_SCREEN = { gestureEnabled: false };
+
+function openFromLink(screen: 'Home' | 'Round'): void {
+  navigation.reset({
+    routes: [{ name: 'Home' }, ...(screen === 'Round' ? [{ name: screen }] : [])],
+  });
+}
+
+function SchoolLinks() {
+  useSchoolLinks(openFromLink);
+  return null;
+}
+
+/** Screens are given by `getComponent`, so that a screen's code runs only when it first opens. */
+export function Navigator() {
+  const colors = useColors();
+  const adultMode = useSettingsStore((state) => state.adultMode);
+  const [firstScreen] = useState<keyof Routes>(adultMode ? 'ProfilePicker' : 'Home');
+  const [isReady, setIsReady] = useState(false);
+  const animation = useReducedMotion() ? 'none' : 'default';
+  const theme = {
+    ...DefaultTheme,
+    dark: useIsDark(),
+    colors: { ...DefaultTheme.colors, background: colors.page },
+  };
+
+  return (
+    <NavigationContainer
+      ref={navigation}
+      theme={theme}
+      documentTitle={{ enabled: false }}
+      onReady={() => setIsReady(true)}
+    >
+      <Stack.Navigator
+        initialRouteName={firstScreen}
+        screenOptions={{ headerShown: false, animation }}
+      >
+        <Stack.Screen name="Home" getComponent={() => HomeScreen} />
+        <Stack.Screen name="ProfilePicker" getComponent={() => ProfilePickerScreen} />
+        <Stack.Screen name="Explore" getComponent={() => ExploreScreen} options={MAP_SCREEN} />
+        <Stack.Screen name="Setup" getComponent={() => SetupScreen} />
+        <Stack.Screen name="Round" getComponent={() => RoundScreen} options={MAP_SCREEN} />
+        <Stack.Screen name="MyAssignments" getComponent={() => MyAssignmentsScreen} />
+        <Stack.Screen name="Adults" getComponent={() => AdultsScreen} />
+        <Stack.Screen name="Credits" getComponent={() => CreditsScreen} />
+      </Stack.Navigator>
+      {isReady && <SchoolLinks />}
+    </NavigationContainer>
+  );
+}

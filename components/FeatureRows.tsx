@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { useColors } from '@/hooks/useColors';
+import { summaryOf } from '@/rules/facts';
+import type { Feature } from '@/types/geography';
+import { EmptyNote } from './EmptyNote';
+import { Icon } from './Icon';
+import { Row } from './Row';
+
+interface RowProps {
+  feature: Feature;
+  isSelected: boolean;
+  onSelect: (feature: Feature) => void;
+}
+
+function FeatureRow({ feature, isSelected, onSelect }: RowProps) {
+  const colors = useColors();
+  return (
+    <View style={isSelected && { backgroundColor: colors.accentTint }}>
+      <Row
+        divided
+        testID="named-row"
+        title={feature.name}
+        detail={summaryOf(feature)}
+        trailing={
+          <Icon
+            name={isSelected ? 'location' : 'location-outline'}
+            color={isSelected ? 'accent' : 'secondaryText'}
+          />
+        }
+        onPress={() => onSelect(feature)}
+      />
+    </View>
+  );
+}
+
+interface Props {
+  features: readonly Feature[];
+  selected: Feature | null;
+  onSelect: (feature: Feature) => void;
+  /** What to do when there are no rows. */
+  emptyLine: string;
+  header?: ReactElement;
+}
+
+/** Features by name, for the Answer Key and Explore. */
+export function FeatureRows({ features, selected, onSelect, emptyLine, header }: Props) {
+  return (
+    <FlatList
+      data={features}
+      tabIndex={0}
+      style={styles.list}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      ListHeaderComponent={header}
+      ListEmptyComponent={<EmptyNote icon="search" title="Nothing found" line={emptyLine} />}
+      renderItem={({ item }) => (
+        <FeatureRow feature={item} isSelected={item === selected} onSelect={onSelect} />
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ list: { flexShrink: 1 } });

@@ -1,0 +1,72 @@
+import { StyleSheet, View } from 'react-native';
+import { gap } from '@/constants/theme';
+import { featureById } from '@/geo/catalog';
+import { feetOf, metersOf, peaksByHeight, statesOf, summaryOf } from '@/rules/facts';
+import type { Feature, PeakFacts } from '@/types/geography';
+import { listInWords, ordinal } from '@/utils/words';
+import { Badge } from '../Badge';
+import { IconButton } from '../IconButton';
+import { FeaturePicture } from '../map/FeaturePicture';
+import { Type } from '../Type';
+import { HeightPicture } from './HeightPicture';
+
+function PeakDetails({ feature, peak }: { feature: Feature; peak: PeakFacts }) {
+  const peaks = peaksByHeight();
+  const rank = peaks.indexOf(feature) + 1;
+  return (
+    <>
+      <View style={styles.badges}>
+        <Badge icon="location" text={statesOf(feature)} />
+        {peak.range && <Badge text={peak.range} />}
+        {peak.highPointOf && (
+          <Badge
+            tone="accent"
+            icon="flag"
+            text={`High point of ${featureById(peak.highPointOf).name}`}
+          />
+        )}
+        <Badge text={`${ordinal(rank)} highest of the ${peaks.length} here`} />
+      </View>
+      <HeightPicture peak={peak} />
+    </>
+  );
+}
+
+export function NameCard({ feature, onClose }: { feature: Feature; onClose: () => void }) {
+  const { name, otherNames, peak, flowsInto } = feature;
+  return (
+    <View testID="name-card" style={styles.card}>
+      <View style={styles.head}>
+        <FeaturePicture feature={feature} size={56} />
+        <View style={styles.words}>
+          <Type kind="title" role="heading" aria-level={2}>
+            {name}
+          </Type>
+          <Type kind="detail">
+            {peak ? `${feetOf(peak)} · ${metersOf(peak)}` : summaryOf(feature)}
+          </Type>
+          {otherNames && (
+            <Type
+              kind="detail"
+              color="secondaryText"
+            >{`Also called ${listInWords(otherNames)}`}</Type>
+          )}
+        </View>
+        <IconButton icon="close" label="Close" onPress={onClose} />
+      </View>
+      {flowsInto && (
+        <View style={styles.badges}>
+          <Badge icon="radio-button-off" text={`Mouth: ${flowsInto}`} />
+        </View>
+      )}
+      {peak && <PeakDetails feature={feature} peak={peak} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: gap.s, paddingHorizontal: gap.m, paddingBottom: gap.m },
+  head: { flexDirection: 'row', alignItems: 'flex-start', gap: gap.s, marginRight: -gap.xs },
+  words: { flex: 1 },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+});

@@ -1,0 +1,70 @@
+import { StyleSheet, View } from 'react-native';
+import { TOPICS } from '@/constants/activities';
+import { gap } from '@/constants/theme';
+import { boundsAround } from '@/geo/bounds';
+import { featureById } from '@/geo/catalog';
+import { sceneFor } from '@/geo/scene';
+import { sketchBounds } from '@/geo/sketches';
+import { countOf, featuresInScope } from '@/rules/scope';
+import type { TopicId } from '@/types/activity';
+import { listInWords } from '@/utils/words';
+import { useCardStyle } from '../Card';
+import { Icon } from '../Icon';
+import { Sketch } from '../map/Sketch';
+import { Touch } from '../Touch';
+import { Type } from '../Type';
+
+const PICTURE = 72;
+
+/** The feature that each tile's picture is centered on, and how far around it is shown. */
+const PICTURED: Record<TopicId, [id: string, reach?: number]> = {
+  peaks: ['peak-mount-hood', 85],
+  states: ['state-tennessee', 95],
+  capitals: ['capital-trenton', 55],
+  rivers: ['river-ohio-river', 130],
+  lakes: ['lake-lake-huron', 125],
+  ranges: ['range-wasatch-range', 170],
+  islands: ['state-hawaii'],
+};
+
+export function TopicTile({ topic, onPress }: { topic: TopicId; onPress: () => void }) {
+  const { label, activityTypes } = TOPICS[topic];
+  const scope = { topic, region: 'all', peakSet: null } as const;
+  const features = featuresInScope(scope);
+  const detail = `${countOf(features.length, topic)} to ${listInWords(activityTypes)}`;
+  const [id, reach] = PICTURED[topic];
+  const pictured = featureById(id);
+  const bounds = reach ? boundsAround(pictured.labelPoint, reach) : sketchBounds(pictured);
+  return (
+    <Touch label={`${label}, ${detail}`} onPress={onPress} style={[useCardStyle(), styles.tile]}>
+      <View style={styles.picture}>
+        <Sketch
+          scene={sceneFor(scope, features)}
+          bounds={bounds}
+          width={PICTURE}
+          height={PICTURE}
+        />
+      </View>
+      <View style={styles.words}>
+        <Type kind="heading">{label}</Type>
+        <Type kind="detail" color="secondaryText">
+          {detail}
+        </Type>
+      </View>
+      <Icon name="chevron-forward" size={18} />
+    </Touch>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: gap.s,
+    paddingRight: gap.s,
+    flexGrow: 1,
+    flexBasis: 280,
+  },
+  picture: { alignSelf: 'flex-start' },
+  words: { flex: 1, paddingVertical: gap.xxs },
+});

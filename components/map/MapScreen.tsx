@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { gap } from '@/constants/theme';
+import { useColors } from '@/hooks/useColors';
+import { useStage } from '@/hooks/useStage';
+import { reloadAtlas, useAtlasStore } from '@/stores/atlasStore';
+import { Button } from '../Button';
+import { EmptyNote } from '../EmptyNote';
+import { MapView, type MapContent } from './MapView';
+
+interface Props {
+  map: MapContent;
+  header?: ReactNode;
+  /** A panel at the left, between header and footer. */
+  aside?: ReactNode;
+  footer?: ReactNode;
+  /** Drawn over everything, and left out of the layout. */
+  children?: ReactNode;
+}
+
+/** A full-bleed map under floating bars. The map frames things in the part that they leave clear. */
+export function MapScreen({ map, header, aside, footer, children }: Props) {
+  const colors = useColors();
+  const safe = useSafeAreaInsets();
+  const atlas = useAtlasStore((state) => state.atlas);
+  const { stage, wholeRef, clearRef, measure } = useStage();
+  const sides = { marginLeft: safe.left, marginRight: safe.right };
+
+  return (
+    <GestureHandlerRootView style={[styles.fill, { backgroundColor: colors.page }]}>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View ref={wholeRef} onLayout={measure} style={styles.whole}>
+          <View style={[styles.over, sides, { paddingTop: safe.top + gap.xs }]}>{header}</View>
+          {atlas && stage && <MapView {...map} atlas={atlas} stage={stage} />}
+          <View style={[styles.over, styles.middle, sides]}>
+            {aside && <View style={styles.aside}>{aside}</View>}
+            <View ref={clearRef} onLayout={measure} style={styles.clear}>
+              {!atlas && (
+                <EmptyNote
+                  icon="warning-outline"
+                  title="The map could not be loaded"
+                  line="The List and the Answer Key still work."
+                >
+                  <Button label="Retry" onPress={reloadAtlas} />
+                </EmptyNote>
+              )}
+            </View>
+          </View>
+          <View
+            style={[styles.over, styles.footer, sides, { paddingBottom: safe.bottom + gap.xs }]}
+          >
+            {footer}
+          </View>
+          {children}
+        </View>
+      </KeyboardAvoidingView>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  whole: { flex: 1, overflow: 'hidden' },
+  over: { zIndex: 1, pointerEvents: 'box-none' },
+  middle: { flex: 1, minHeight: 72, flexDirection: 'row' },
+  footer: { flexShrink: 1 },
+  aside: { width: '44%', maxWidth: 400, pointerEvents: 'box-none' },
+  clear: { flex: 1, justifyContent: 'center', pointerEvents: 'box-none' },
+});

@@ -1,0 +1,96 @@
+import { useEffectEvent, useImperativeHandle, useLayoutEffect, useRef, type Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Atlas } from '@/geo/atlas';
+import { limitsFor, zoomed, type Camera, type Stage } from '@/geo/camera';
+import { cameraFor, regionCamera, worldOf } from '@/geo/framing';
+import type { MapTap } from '@/geo/pick';
+import { useMapCamera, type MapHandle } from '@/hooks/useMapCamera';
+import { useMapColors } from '@/hooks/useMapColors';
+import type { Feature, Point } from '@/types/geography';
+import type { Framing, Mark, Scene } from '@/types/map';
+import { Picture } from './Picture';
+import { Spots } from './Spots';
+import { TouchSurface } from './TouchSurface';
+import { ZoomButtons } from './ZoomButtons';
+
+const NONE: readonly never[] = [];
+const REGION: Framing = { type: 'region' };
+/** Long enough to see an answer's check before the view returns to the region. */
+const RETURN_DELAY_MS = 350;
+
+export interface MapContent {
+  scene: Scene;
+  marks?: readonly Mark[];
+  /** The features to label, most important first. */
+  named?: readonly Feature[];
+  framing?: Framing;
+  /** When it changes, the framing is applied again. */
+  occasion?: string | number;
+  /** May return a camera to fly to. */
+  onTap?: (tap: MapTap, atlas: Atlas) => Camera | void;
+  /** The features that screen readers and keyboards can choose. */
+  spots?: readonly Feature[];
+  spotLabel?: (feature: Feature) => string;
+  onChoose?: (feature: Feature) => void;
+  handle?: Ref<MapHandle>;
+}
+
+/** The one map of every screen. */
+export function MapView(props: MapContent & { atlas: Atlas; stage: Stage }) {
+  const { atlas, stage, scene, marks = NONE, named = NONE, framing = REGION, occasion } = props;
+  const { onTap, spots = scene.features, spotLabel = nameOf, onChoose, handle } = props;
+  const colors = useMapColors();
+  const limits = limitsFor(worldOf(atlas, scene), stage);
+  const home = regionCamera(atlas, scene, stage);
+  const {
+    drawn: camera,
+    isFlying,
+    rig,
+  } = useMapCamera(() => cameraFor(atlas, scene, stage, framing, home));
+  const heading = () => rig.destination() ?? rig.live.get();
+  useImperativeHandle(handle, () => ({ view: () => ({ camera: rig.live.get(), stage }) }), [
+    rig,
+    stage,
+  ]);
+
+  const framedSize = useRef('');
+  const applyFraming = useEffectEvent(() => {
+    const goal = cameraFor(atlas, scene, stage, framing, heading());
+    const size = `${stage.width} ${stage.height}`;
+    if (size !== framedSize.current) rig.jumpTo(goal);
+    else rig.flyTo(goal, framing.type === 'region' && marks.length > 0 ? RETURN_DELAY_MS : 0);
+    framedSize.current = size;
+  });
+  const framed = framing.type === 'region' ? null : framing.feature;
+  useLayoutEffect(() => applyFraming(), [framing.type, framed, occasion, scene.region, stage]);
+
+  const tapAt = (at: Point) => {
+    // The map is moving under the finger, so where it landed was not the child's choice.
+    if (rig.destination()) return;
+    const closer = onTap?.({ at, camera: rig.live.get(), stage }, atlas);
+    if (closer) rig.flyTo(closer);
+  };
+
+  return (
+    <View
+      testID="map"
+      aria-busy={isFlying}
+      style={[StyleSheet.absoluteFill, { backgroundColor: colors.sea }]}
+    >
+      <Picture {...{ atlas, scene, marks, named, stage, limits, camera }} live={rig.live} />
+      <TouchSurface rig={rig} limits={limits} onTap={tapAt} />
+      {onChoose && <Spots features={spots} labelOf={spotLabel} {...{ onChoose, camera, stage }} />}
+      {stage.controls && (
+        <ZoomButtons
+          place={stage.controls}
+          onZoom={(factor) => rig.flyTo(zoomed(heading(), factor, limits.focus, limits))}
+          onFit={() => rig.flyTo(home)}
+        />
+      )}
+    </View>
+  );
+}
+
+function nameOf({ name }: Feature): string {
+  return name;
+}

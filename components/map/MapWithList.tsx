@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { corner, gap } from '@/constants/theme';
+import { useScreenShape } from '@/hooks/useScreenShape';
+import { MapScreen } from './MapScreen';
+import type { MapContent } from './MapView';
+import { Panel } from './Panel';
+
+/** A map that stays in view beside or above a tall panel. */
+export function MapWithList({ map, children }: { map: MapContent; children: ReactNode }) {
+  const { height } = useWindowDimensions();
+  if (useScreenShape().isWide) {
+    return (
+      <MapScreen map={map} aside={<Panel style={[styles.panel, styles.side]}>{children}</Panel>} />
+    );
+  }
+  const size = { height: Math.min(height * 0.62, 580) };
+  return (
+    <MapScreen
+      map={map}
+      footer={<Panel style={[styles.panel, styles.under, size]}>{children}</Panel>}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { borderRadius: corner.sheet, overflow: 'hidden' },
+  side: { flex: 1, marginLeft: gap.xs },
+  under: { flexShrink: 1, marginHorizontal: gap.xs },
+});

@@ -1,0 +1,75 @@
+import { memo } from 'react';
+import { Path } from 'react-native-svg';
+import type { MapSymbol, MarkerShape } from '@/geo/symbols';
+import { useMapColors } from '@/hooks/useMapColors';
+import type { MarkTone } from '@/types/map';
+import { circlePath, glyphPath, markerPath } from './markerPaths';
+
+interface PinProps {
+  x: number;
+  y: number;
+  radius: number;
+  shape: MarkerShape | null;
+  tone: MarkTone;
+}
+
+const Pin = memo(function Pin({ x, y, radius, shape, tone }: PinProps) {
+  const colors = useMapColors();
+  const { ink, fill } = colors.marks[tone];
+  const at = { x, y };
+  const rim = { stroke: colors.halo, strokeWidth: 1.5, strokeLinejoin: 'round' } as const;
+  if (shape === 'mouth')
+    return <Path d={circlePath(at, 4.5)} fill={colors.halo} stroke={ink} strokeWidth={3} />;
+  if (tone === 'accent') {
+    return (
+      <>
+        <Path
+          d={circlePath(at, radius + 3)}
+          fill={fill}
+          fillOpacity={0.35}
+          stroke={ink}
+          strokeWidth={2}
+        />
+        {shape && <Path d={markerPath(shape, at, 8)} fill={ink} {...rim} />}
+      </>
+    );
+  }
+  return (
+    <>
+      <Path d={circlePath(at, radius)} fill={ink} {...rim} />
+      <Path d={glyphPath(tone, at)} fill="none" {...rim} strokeWidth={1.8} strokeLinecap="round" />
+    </>
+  );
+});
+
+const Markers = memo(function Markers({ d, fill }: { d: string; fill: string }) {
+  const { halo } = useMapColors();
+  return <Path d={d} fill={fill} stroke={halo} strokeWidth={1.2} strokeLinejoin="round" />;
+});
+
+/** Plain markers lie over the badges of answered features, so that none is hidden by one. */
+export function Symbols({ symbols }: { symbols: readonly MapSymbol[] }) {
+  const colors = useMapColors();
+  const plain = (isLake: boolean) =>
+    symbols
+      .map(({ tone, shape, at, radius }) =>
+        !tone && shape && (shape === 'lake') === isLake ? markerPath(shape, at, radius) : '',
+      )
+      .join('');
+  const pins = (onTop: boolean) =>
+    symbols.map(
+      ({ id, at, radius, shape, tone }) =>
+        tone &&
+        (tone === 'accent' || tone === 'wrong') === onTop && (
+          <Pin key={id} {...at} {...{ radius, shape, tone }} />
+        ),
+    );
+  return (
+    <>
+      {pins(false)}
+      <Markers d={plain(true)} fill={colors.waterEdge} />
+      <Markers d={plain(false)} fill={colors.marker} />
+      {pins(true)}
+    </>
+  );
+}

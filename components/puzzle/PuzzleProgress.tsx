@@ -1,0 +1,63 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Bar } from 'react-native-progress';
+import { gap } from '@/constants/theme';
+import { useColors } from '@/hooks/useColors';
+import { useReducedMotion } from '@/hooks/useReducedMotion';
+import { elapsedMs } from '@/rules/round';
+import { doneCount } from '@/rules/score';
+import type { Attempt } from '@/types/activity';
+import { clockTime } from '@/utils/words';
+import { Icon } from '../Icon';
+import { Type } from '../Type';
+
+function Timer({ round }: { round: Attempt }) {
+  const [now, setNow] = useState(round.lastActiveAt);
+  useEffect(() => {
+    const ticker = setInterval(() => setNow(Date.now()), 1000);
+    return () => clearInterval(ticker);
+  }, []);
+  return (
+    <Type kind="control" color="secondaryText" testID="timer" style={styles.time}>
+      {clockTime(elapsedMs(round, now))}
+    </Type>
+  );
+}
+
+export function PuzzleProgress({ round }: { round: Attempt }) {
+  const colors = useColors();
+  const isStill = useReducedMotion();
+  const placed = doneCount(round.items);
+  const total = round.items.length;
+  return (
+    <View style={styles.row}>
+      <View
+        accessible
+        role="progressbar"
+        aria-label="Pieces placed"
+        aria-valuemin={0}
+        aria-valuemax={total}
+        aria-valuenow={placed}
+        style={styles.bar}
+      >
+        <Bar
+          progress={placed / total}
+          animated={!isStill}
+          width={null}
+          height={8}
+          borderWidth={0}
+          color={colors.accent}
+          unfilledColor={colors.hairline}
+        />
+      </View>
+      <Icon name="time-outline" size={16} />
+      <Timer round={round} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: gap.xxs },
+  bar: { flex: 1, marginRight: gap.xs },
+  time: { fontVariant: ['tabular-nums'] },
+});

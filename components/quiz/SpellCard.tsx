@@ -1,0 +1,121 @@
+import { useRef, useState } from 'react';
+import { ScrollView, StyleSheet, View, type TextInput } from 'react-native';
+import { TOPICS } from '@/constants/activities';
+import { NO_SUGGESTIONS } from '@/constants/nameInput';
+import { gap } from '@/constants/theme';
+import { featureById } from '@/geo/catalog';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsCramped } from '@/hooks/useScreenShape';
+import { blanksFor, spokenLetters } from '@/rules/blanks';
+import { spellFeedback, spokenUpdate, type Feedback } from '@/rules/feedback';
+import { currentItem } from '@/rules/round';
+import { attemptedName, checkSpelling } from '@/rules/spelling';
+import { answerRound } from '@/stores/roundStore';
+import type { Attempt } from '@/types/activity';
+import { Button } from '../Button';
+import { Field } from '../Field';
+import { Panel } from '../map/Panel';
+import { Type } from '../Type';
+import { FeedbackLine } from './FeedbackLine';
+import { Blanks, RightSpelling } from './Letters';
+
+/** The question, the field and the feedback. Typing re-renders this and not the map. */
+export function SpellCard({ round, onNext }: { round: Attempt; onNext: () => void }) {
+  const [typed, setTyped] = useState('');
+  const [notice, setNotice] = useState<Feedback | null>(null);
+  const field = useRef<TextInput>(null);
+  const isCramped = useIsCramped();
+  const item = currentItem(round);
+  const feature = featureById(item.featureId);
+  const slots = blanksFor(feature.name, round.level, round.id + feature.id);
+  const prompt = `Spell this ${TOPICS[round.topic].one}`;
+  const feedback = item.stage === 'open' ? null : spellFeedback(item, feature);
+
+  const spelledOut = spokenLetters([...feature.name].map((letter) => ({ letter, blank: false })));
+  const question = `${prompt}. ${feature.description}. ${spokenLetters(slots)}`;
+  const answer = feedback && {
+    ...feedback,
+    text: `${feedback.text} ${feature.name}: ${spelledOut}.`,
+  };
+  useAnnouncement(spokenUpdate(round, answer, question));
+  useAnnouncement(notice?.text, notice);
+
+  const submit = () => {
+    field.current?.focus();
+    if (feedback) {
+      setTyped('');
+      return onNext();
+    }
+    const verdict = checkSpelling(feature, slots, typed);
+    setNotice(verdict.type === 'unscored' ? { tone: 'neutral', text: verdict.message } : null);
+    if (verdict.type === 'right') answerRound(true);
+    if (verdict.type === 'wrong') answerRound(false, typed.trim());
+  };
+
+  return (
+    <Panel style={styles.card}>
+      <ScrollView
+        tabIndex={0}
+        keyboardShouldPersistTaps="always"
+        style={styles.words}
+        contentContainerStyle={[styles.content, !isCramped && styles.roomy]}
+      >
+        {feedback ? (
+          <FeedbackLine feedback={feedback}>
+            <RightSpelling
+              name={feature.name}
+              attempted={item.typed ? attemptedName(feature, slots, item.typed) : feature.name}
+            />
+          </FeedbackLine>
+        ) : (
+          <>
+            <Type
+              kind="control"
+              role="heading"
+              aria-level={1}
+              testID="prompt"
+              numberOfLines={isCramped ? 1 : undefined}
+            >
+              {`${prompt}: `}
+              <Type kind="detail" color="secondaryText" style={styles.place}>
+                {feature.description}
+              </Type>
+            </Type>
+            <Blanks slots={slots} />
+            {notice && <FeedbackLine feedback={notice} />}
+          </>
+        )}
+      </ScrollView>
+      <View style={styles.entry}>
+        <Field
+          {...NO_SUGGESTIONS}
+          ref={field}
+          testID="spelling-input"
+          label="Your spelling"
+          placeholder="Type the name"
+          autoFocus
+          value={typed}
+          onChangeText={(text) => !feedback && setTyped(text)}
+          onSubmitEditing={submit}
+          submitBehavior="submit"
+          blurOnSubmit={false}
+          enterKeyHint={feedback ? 'next' : 'done'}
+          style={styles.field}
+        />
+        <Button label={feedback ? 'Next' : 'Check'} onPress={submit} style={styles.submit} />
+      </View>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexShrink: 1, gap: gap.xxs, paddingHorizontal: gap.s, paddingVertical: gap.xs },
+  words: { flexGrow: 0, flexShrink: 1 },
+  content: { justifyContent: 'center' },
+  // As tall as most feedback, so that the map keeps its size from item to item.
+  roomy: { minHeight: 92 },
+  place: { fontWeight: '400' },
+  entry: { flexDirection: 'row', gap: gap.xs, paddingBottom: gap.xxs },
+  field: { flex: 1 },
+  submit: { minWidth: 84 },
+});

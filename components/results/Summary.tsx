@@ -1,0 +1,94 @@
+import { StyleSheet, View } from 'react-native';
+import { corner, gap } from '@/constants/theme';
+import { TONES, type Tone } from '@/constants/tones';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useColors } from '@/hooks/useColors';
+import { activityTitle } from '@/rules/scope';
+import { accuracyOf, missCount, scoreOf } from '@/rules/score';
+import type { Attempt } from '@/types/activity';
+import { clockTime } from '@/utils/words';
+import { Icon, type IconName } from '../Icon';
+import { Type } from '../Type';
+
+interface FigureProps {
+  word: string;
+  value: number | string;
+  tone: Tone;
+  icon?: IconName;
+}
+
+function Figure({ word, value, tone, icon = TONES[tone].icon }: FigureProps) {
+  const { ink, fill } = TONES[tone];
+  const backgroundColor = useColors()[fill];
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`${word} ${value}`}
+      style={[styles.figure, { backgroundColor }]}
+    >
+      <View style={styles.value}>
+        <Icon name={icon} size={16} color={ink} />
+        <Type kind="strong" testID={`result-${word.toLowerCase()}`}>
+          {value}
+        </Type>
+      </View>
+      <Type kind="tag" color={ink}>
+        {word}
+      </Type>
+    </View>
+  );
+}
+
+function praiseFor(accuracy: number): string {
+  if (accuracy === 100) return 'Perfect!';
+  if (accuracy >= 80) return 'Great work!';
+  return accuracy >= 50 ? 'Good going!' : 'Keep climbing!';
+}
+
+export function Summary({ attempt }: { attempt: Attempt }) {
+  const { correct, wrong, hinted, total } = scoreOf(attempt.items);
+  const accuracy = accuracyOf({ correct, total });
+  const misses = missCount(attempt.items);
+  const extra =
+    attempt.activityType === 'puzzle' ? ` · ${misses} ${misses === 1 ? 'miss' : 'misses'}` : '';
+  useAnnouncement(
+    `Results. ${accuracy}% accuracy. ${correct} correct, ${wrong} wrong, ${hinted} hinted.`,
+  );
+  return (
+    <View style={styles.summary}>
+      <View style={styles.headline}>
+        <View style={styles.title}>
+          <Type kind="heading" role="heading" aria-level={1}>
+            {`Results: ${praiseFor(accuracy)}`}
+          </Type>
+          <Type kind="detail" color="secondaryText">
+            {activityTitle(attempt) + extra}
+          </Type>
+        </View>
+        <View style={styles.accuracy}>
+          <Type kind="display" color="accentText" testID="result-accuracy">{`${accuracy}%`}</Type>
+          <Type kind="tag" color="secondaryText">
+            Accuracy
+          </Type>
+        </View>
+      </View>
+      <View style={styles.figures}>
+        <Figure word="Correct" value={correct} tone="correct" />
+        <Figure word="Wrong" value={wrong} tone="wrong" />
+        <Figure word="Hinted" value={hinted} tone="hinted" />
+        <Figure word="Time" value={clockTime(attempt.activeMs)} tone="neutral" icon="time" />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: gap.xs, paddingHorizontal: gap.m, paddingVertical: gap.s },
+  headline: { flexDirection: 'row', alignItems: 'center', gap: gap.s },
+  title: { flex: 1 },
+  accuracy: { alignItems: 'flex-end' },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  figure: { flexGrow: 1, alignItems: 'center', padding: 6, borderRadius: corner.control },
+  value: { flexDirection: 'row', alignItems: 'center', gap: gap.xxs },
+});

@@ -1,0 +1,58 @@
+export const lightMap = {
+  sea: '#CFE5F3',
+  neighbor: '#E4E6E9',
+  neighborEdge: '#C3CAD1',
+  frame: '#5F7385',
+  land: '#F4F2DC',
+  /** No green and no red, which mean right and wrong. */
+  states: ['#FBEFB8', '#E3DAF5', '#FCDFBB', '#F3DDF0', '#EBE3D3'],
+  terrain: ['#EFE8C4', '#E9DAB0', '#E1C99F', '#D8B993', '#D2B39C'],
+  ranges: ['#8A5A1E', '#6A45A8', '#1F6A85', '#9C3D86'],
+  slot: '#FFFFFF',
+  border: '#615C58',
+  veil: '#E4E6E9',
+  water: '#7DBCE8',
+  waterEdge: '#14599C',
+  marker: '#46301F',
+  halo: '#FFFFFF',
+  label: '#191F28',
+  stateLabel: '#4A443F',
+  waterLabel: '#0F4C87',
+  marks: {
+    correct: { ink: '#1F6B25', fill: '#7FCB85' },
+    wrong: { ink: '#B71C1C', fill: '#F08A8A' },
+    hinted: { ink: '#7A4F00', fill: '#F5C451' },
+    shown: { ink: '#3F4956', fill: '#AEB7C2' },
+    accent: { ink: '#B23F06', fill: '#FF9556' },
+  },
+};
+
+export type MapColors = typeof lightMap;
+
+export const darkMap: MapColors = {
+  sea: '#10202E',
+  neighbor: '#23262A',
+  neighborEdge: '#363B41',
+  frame: '#70869A',
+  land: '#33362E',
+  states: ['#4B462B', '#3D3859', '#523F2B', '#4C354D', '#3F4046'],
+  terrain: ['#3C3C30', '#464134', '#504738', '#5A4D3E', '#625448'],
+  ranges: ['#E8B872', '#C4A9F5', '#7FCBE3', '#F0A3DF'],
+  slot: '#33363B',
+  border: '#B3ADA5',
+  veil: '#23262A',
+  water: '#22608F',
+  waterEdge: '#7CC0F5',
+  marker: '#FBEBD3',
+  halo: '#15171A',
+  label: '#F4F5F7',
+  stateLabel: '#D5D0C8',
+  waterLabel: '#A9D7FA',
+  marks: {
+    correct: { ink: '#8BDB90', fill: '#2B7A32' },
+    wrong: { ink: '#FF9C9C', fill: '#A82B2B' },
+    hinted: { ink: '#FFD478', fill: '#8A6410' },
+    shown: { ink: '#CDD3DA', fill: '#5C6570' },
+    accent: { ink: '#FFA378', fill: '#C4470A' },
+  },
+};

@@ -1,0 +1,28 @@
+import type { Bounds, PathPair } from '@/types/geography';
+import { overlaps, sizeOf } from './bounds';
+import { boundsOfPoints, parseRings } from './shape';
+
+/** Up to this zoom, coarse shapes look the same and draw several times faster. */
+const COARSE_ZOOM = 0.9;
+/** A view wider than this, in map units, leaves out too little to be worth the parsing. */
+const WIDE_VIEW = 600;
+
+const ringCache = new Map<string, { path: string; bounds: Bounds }[]>();
+
+export function detailAt(zoom: number): keyof PathPair {
+  return zoom > COARSE_ZOOM ? 'path' : 'coarse';
+}
+
+/** The path without the rings that lie wholly outside the view. */
+export function ringsWithin(path: string, view: Bounds): string {
+  if (sizeOf(view).width > WIDE_VIEW) return path;
+  if (!ringCache.has(path)) {
+    const rings = parseRings(path).map((ring) => ({
+      path: ring.path,
+      bounds: boundsOfPoints(ring.xs, ring.ys),
+    }));
+    ringCache.set(path, rings);
+  }
+  const visible = ringCache.get(path)!.filter(({ bounds }) => overlaps(bounds, view));
+  return visible.map((ring) => ring.path).join('');
+}

@@ -1,0 +1,75 @@
+import type { Bounds, Point } from '@/types/geography';
+import { boundsAround, holds, overlaps } from './bounds';
+
+export interface LabelRequest {
+  id: string;
+  /** The name, then any shorter forms to fall back on. */
+  texts: readonly string[];
+  fontSize: number;
+  /** In screen points. */
+  at: Point;
+  /** The radius of a marker that the label stands beside; 0 centers the label on the point. */
+  beside: number;
+  /** A label wider than this waits for more zoom. */
+  maxWidth?: number;
+}
+
+export interface PlacedLabel<Request> {
+  request: Request;
+  text: string;
+  box: Bounds;
+}
+
+/** A little over the truth for the system faces, since text cannot be measured before drawing. */
+function widthOf(text: string, fontSize: number): number {
+  const narrow = text.replace(/[^ fijlrtI.ʻ]/g, '').length;
+  const capitals = text.replace(/[^A-Zmw]/g, '').length;
+  return (text.length * 0.6 - narrow * 0.24 + capitals * 0.17) * fontSize + 2;
+}
+
+function placesFor({ at, beside, fontSize }: LabelRequest, width: number): Bounds[] {
+  const halfWidth = width / 2;
+  const halfHeight = fontSize * 0.66;
+  const box = (dx: number, dy: number) =>
+    boundsAround({ x: at.x + dx, y: at.y + dy }, halfWidth, halfHeight);
+  const down = beside + halfHeight + 1;
+  if (beside === 0) return [box(0, 0), box(0, down * 1.4), box(0, -down * 1.4)];
+  const across = beside + halfWidth + 1;
+  const lean = halfWidth - beside;
+  return [
+    box(0, down),
+    box(0, -down),
+    box(across, 0),
+    box(-across, 0),
+    ...[down, -down].flatMap((dy) => [box(lean, dy), box(-lean, dy)]),
+  ];
+}
+
+/** Places labels, most important first, so that none overlaps another or an obstacle. */
+export function placeLabels<Request extends LabelRequest>(
+  requests: readonly Request[],
+  obstacles: readonly Bounds[],
+  view: Bounds,
+): PlacedLabel<Request>[] {
+  const taken = [...obstacles];
+  const isFree = (box: Bounds) =>
+    box[0] >= view[0] &&
+    box[1] >= view[1] &&
+    box[2] <= view[2] &&
+    box[3] <= view[3] &&
+    !taken.some((other) => overlaps(box, other));
+
+  const placed: PlacedLabel<Request>[] = [];
+  for (const request of requests) {
+    if (!holds(view, request.at)) continue;
+    for (const text of request.texts) {
+      const width = widthOf(text, request.fontSize);
+      const box = width <= (request.maxWidth ?? Infinity) && placesFor(request, width).find(isFree);
+      if (!box) continue;
+      taken.push(box);
+      placed.push({ request, text, box });
+      break;
+    }
+  }
+  return placed;
+}

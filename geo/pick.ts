@@ -1,0 +1,92 @@
+import type { Feature, FeatureKind, Point } from '@/types/geography';
+import type { Atlas } from './atlas';
+import { boundsAround, distanceBetween, unionOf } from './bounds';
+import { frame, MAX_ZOOM, toMap, type Camera, type Stage } from './camera';
+import { FINGER, reachesOf, withoutEnclosing, type Reach } from './reach';
+
+export type Pick =
+  { type: 'feature'; feature: Feature } | { type: 'zoom'; camera: Camera } | { type: 'nothing' };
+
+export interface MapTap {
+  /** In screen points. */
+  at: Point;
+  camera: Camera;
+  stage: Stage;
+}
+
+/**
+ * A tap is clear when the runner-up's miss, squared, passes the winner's by this much. With a
+ * finger error of 6 pt, the winner is then about 150 times as likely to be the one meant.
+ */
+const CLEAR_LEAD = 19 ** 2;
+const RIVAL_RANGE = Math.sqrt(FINGER ** 2 + CLEAR_LEAD);
+/** A zoom keeps in view every feature within this lead of the winner. */
+const PLAUSIBLE_LEAD = 22 ** 2;
+const LEAST_ZOOM_STEP = 2;
+const ZOOM_MARGIN = 14;
+
+/** What a quiz tap means. `askedId` matters only where ranges overlap. */
+export function pickInQuiz(
+  atlas: Atlas,
+  features: readonly Feature[],
+  { at, camera, stage }: MapTap,
+  askedId: string,
+): Pick {
+  const tap = toMap(camera, at);
+  const all = reachesOf(atlas, features, tap, camera.k, RIVAL_RANGE);
+  const overlapping = all.filter(({ inside, feature }) => inside && feature.kind === 'range');
+  const asked = overlapping.length > 1 && overlapping.find(({ feature }) => feature.id === askedId);
+  if (asked) return { type: 'feature', feature: asked.feature };
+
+  const reaches = withoutEnclosing(all);
+  const [best, rival] = reaches;
+  if (!best || best.miss > FINGER) return { type: 'nothing' };
+  const leadOver = ({ miss }: Reach) => miss ** 2 - best.miss ** 2;
+  if (!rival || leadOver(rival) >= CLEAR_LEAD || camera.k >= MAX_ZOOM) {
+    return { type: 'feature', feature: best.feature };
+  }
+  const crowd = reaches.filter((reach) => leadOver(reach) < PLAUSIBLE_LEAD);
+  return { type: 'zoom', camera: closerLook(crowd, tap, camera.k, stage) };
+}
+
+/** Close enough to give each of the crowd a finger's room, as far as they all stay in view. */
+function closerLook(crowd: Reach[], tap: Point, zoom: number, stage: Stage): Camera {
+  const aims = crowd.map(({ feature, nearest, room }) => {
+    const isCompact = room > 0 && distanceBetween(feature.labelPoint, tap) * zoom <= FINGER;
+    return { at: isCompact ? feature.labelPoint : nearest, spare: isCompact ? 0 : room };
+  });
+  let tightest = Infinity;
+  aims.forEach((a, index) => {
+    for (const b of aims.slice(index + 1)) {
+      tightest = Math.min(tightest, distanceBetween(a.at, b.at) + a.spare + b.spare);
+    }
+  });
+  const bounds = unionOf(aims.map(({ at }) => boundsAround(at, 0.5)));
+  const least = zoom * LEAST_ZOOM_STEP;
+  const maxZoom = Math.min(MAX_ZOOM, Math.max(least, (FINGER * 3) / tightest));
+  return frame(bounds, stage, { margin: ZOOM_MARGIN, maxZoom });
+}
+
+/** Explore's layers, topmost first. */
+const STACK: readonly (readonly FeatureKind[])[] = [
+  ['peak', 'capital'],
+  ['river', 'lake'],
+  ['island', 'range'],
+  ['state'],
+];
+const DIRECT_HIT = 10;
+
+/** What a tap means in Explore: the topmost feature under it, or else the closest near it. */
+export function pickInExplore(
+  atlas: Atlas,
+  features: readonly Feature[],
+  { at, camera }: MapTap,
+): Feature | null {
+  const reaches = reachesOf(atlas, features, toMap(camera, at), camera.k, FINGER);
+  for (const kinds of STACK) {
+    const layer = withoutEnclosing(reaches.filter(({ feature }) => kinds.includes(feature.kind)));
+    const hit = layer.find(({ inside }) => inside) ?? layer.find(({ miss }) => miss <= DIRECT_HIT);
+    if (hit) return hit.feature;
+  }
+  return reaches[0]?.feature ?? null;
+}

@@ -1,0 +1,72 @@
+import type { Feature, Point } from '@/types/geography';
+import type { Atlas } from './atlas';
+import { distanceBetween, holds } from './bounds';
+import { isInside, nearestOnEdge } from './shape';
+
+/** A finger's radius, in screen points. */
+export const FINGER = 22;
+
+/** How a tap stands to one feature. */
+export interface Reach {
+  feature: Feature;
+  /**
+   * Screen points from the tap to where someone aiming at the feature would aim: a point itself, a
+   * river's course, the middle of a small area, or a finger's radius inside a large one.
+   */
+  miss: number;
+  inside: boolean;
+  /** The feature's closest point to the tap. */
+  nearest: Point;
+  /** The radius of the largest circle inside it, in map units. */
+  room: number;
+}
+
+/** The features missed by at most `limit` screen points, closest first. `tap` is in map units. */
+export function reachesOf(
+  atlas: Atlas,
+  features: readonly Feature[],
+  tap: Point,
+  zoom: number,
+  limit: number,
+): Reach[] {
+  const reaches: Reach[] = [];
+  for (const feature of features) {
+    const reach = reachOf(atlas, feature, tap, zoom, limit / zoom);
+    if (reach && reach.miss <= limit) reaches.push(reach);
+  }
+  return reaches.sort((a, b) => a.miss - b.miss);
+}
+
+function reachOf(
+  atlas: Atlas,
+  feature: Feature,
+  tap: Point,
+  zoom: number,
+  range: number,
+): Reach | null {
+  const outline = atlas.outlines[feature.id];
+  if (!outline) {
+    const nearest = feature.labelPoint;
+    return { feature, miss: distanceBetween(nearest, tap) * zoom, inside: false, nearest, room: 0 };
+  }
+  const { bounds, room, mouth } = outline;
+  const aimDepth = Math.min(room, FINGER / zoom);
+  if (!holds(bounds, tap, Math.max(0, range - aimDepth))) return null;
+
+  const shape = atlas.shapeOf(feature.id);
+  const inside = !mouth && holds(bounds, tap) && isInside(shape, tap);
+  const edge = nearestOnEdge(shape, tap, inside ? aimDepth : Math.max(0, range - aimDepth));
+  if (inside) {
+    const miss = edge ? (aimDepth - distanceBetween(edge, tap)) * zoom : 0;
+    return { feature, miss, inside, nearest: tap, room };
+  }
+  if (!edge) return null;
+  const miss = (aimDepth + distanceBetween(edge, tap)) * zoom;
+  return { feature, miss, inside, nearest: edge, room };
+}
+
+/** Where one range lies over another, the tap means the smaller. */
+export function withoutEnclosing(reaches: Reach[]): Reach[] {
+  const least = Math.min(...reaches.map(({ inside, room }) => (inside ? room : Infinity)));
+  return reaches.filter(({ inside, room }) => !inside || room === least);
+}

@@ -1,0 +1,107 @@
+import type { Bounds, Feature, Point } from '@/types/geography';
+import type { Mark, MarkTone } from '@/types/map';
+import type { Atlas } from './atlas';
+import { boundsAround, holds, sizeOf } from './bounds';
+import { toScreen, type Camera, type Stage } from './camera';
+import { placeLabels, type LabelRequest, type PlacedLabel } from './labels';
+
+export type MarkerShape = 'peak' | 'capital' | 'lake' | 'mouth';
+
+/** Something drawn at a fixed size, at a place in screen points. */
+export interface MapSymbol {
+  id: string;
+  at: Point;
+  radius: number;
+  shape: MarkerShape | null;
+  tone: MarkTone | null;
+}
+
+export interface NameRequest extends LabelRequest {
+  ink: 'label' | 'stateLabel' | 'waterLabel';
+}
+
+const MARKER_RADIUS = 6;
+const BADGE_RADIUS = 7.5;
+const ACCENT_RADIUS = 11;
+/** A shape under this many points across could be overlooked, so it gets a marker too. */
+const SPECK = 14;
+
+function isSpeck(atlas: Atlas, feature: Feature, zoom: number): boolean {
+  const { width, height } = sizeOf(atlas.outlines[feature.id]!.bounds);
+  return Math.max(width, height) * zoom < SPECK;
+}
+
+function markerShape(atlas: Atlas, feature: Feature, zoom: number): MarkerShape | null {
+  if (feature.kind === 'peak' || feature.kind === 'capital') return feature.kind;
+  return feature.kind === 'lake' && isSpeck(atlas, feature, zoom) ? 'lake' : null;
+}
+
+/** The plain markers of `features`, the badges of `marks`, and the mouths of marked rivers. */
+export function symbolsFor(
+  atlas: Atlas,
+  features: readonly Feature[],
+  marks: readonly Mark[],
+  camera: Camera,
+): MapSymbol[] {
+  const marked = new Set(marks.map(({ feature }) => feature.id));
+  const symbols: MapSymbol[] = [];
+  for (const feature of features) {
+    const shape = !marked.has(feature.id) && markerShape(atlas, feature, camera.k);
+    if (!shape) continue;
+    const at = toScreen(camera, feature.labelPoint);
+    symbols.push({ id: feature.id, at, radius: MARKER_RADIUS, shape, tone: null });
+  }
+  for (const { feature, tone } of marks) {
+    const { id, labelPoint } = feature;
+    const mouth = atlas.outlines[id]?.mouth;
+    if (mouth) {
+      const at = toScreen(camera, mouth);
+      symbols.push({ id: `${id}/mouth`, at, radius: MARKER_RADIUS, shape: 'mouth', tone });
+    }
+    const at = toScreen(camera, labelPoint);
+    const shape = markerShape(atlas, feature, camera.k);
+    if (tone !== 'accent') symbols.push({ id, at, radius: BADGE_RADIUS, shape: null, tone });
+    else if (shape || isSpeck(atlas, feature, camera.k)) {
+      symbols.push({ id, at, radius: ACCENT_RADIUS, shape, tone });
+    }
+  }
+  return symbols;
+}
+
+/** The names that fit, in the order given: the less important ones wait for more zoom. */
+export function namesFor(
+  atlas: Atlas,
+  named: readonly Feature[],
+  symbols: readonly MapSymbol[],
+  { camera, stage, textScale }: { camera: Camera; stage: Stage; textScale: number },
+): PlacedLabel<NameRequest>[] {
+  const view: Bounds = [2, 2, stage.width - 2, stage.height - 2];
+  const byId = new Map(symbols.map((symbol) => [symbol.id, symbol]));
+  const requests = named.flatMap((feature): NameRequest[] => {
+    const { id, kind, name, code } = feature;
+    const symbol = byId.get(id);
+    const isWater = kind === 'river' || kind === 'lake';
+    const request: NameRequest = {
+      id,
+      texts: code ? [name, code] : [name],
+      fontSize: (symbol?.tone === 'accent' ? 14 : 12) * textScale,
+      at: toScreen(camera, feature.labelPoint),
+      beside: symbol?.radius ?? (kind === 'state' || kind === 'range' ? 0 : 3),
+      ink: isWater ? 'waterLabel' : 'label',
+    };
+    const outline = atlas.outlines[id];
+    if (kind === 'state' && !symbol) {
+      // Unmarked, a state's name is known by the shape around it, so it must stay inside.
+      const maxWidth = outline!.room * camera.k * 2.8;
+      return [{ ...request, maxWidth, fontSize: 11 * textScale, ink: 'stateLabel' }];
+    }
+    const mouth = byId.get(`${id}/mouth`);
+    if (mouth?.tone !== 'accent') return [request];
+    const { at, radius: beside } = mouth;
+    return [request, { ...request, id: mouth.id, texts: ['mouth'], at, beside }];
+  });
+  const obstacles = symbols
+    .filter(({ at }) => holds(view, at, ACCENT_RADIUS))
+    .map(({ at, radius }) => boundsAround(at, radius - 1));
+  return placeLabels(requests, stage.controls ? [...obstacles, stage.controls] : obstacles, view);
+}

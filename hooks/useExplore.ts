@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { featuresOfKind } from '@/geo/catalog';
+import { exploreScene, type ExploreFilter } from '@/rules/explore';
+import type { TopicId } from '@/types/activity';
+import type { Feature } from '@/types/geography';
+import type { Framing } from '@/types/map';
+
+const FIRST_FILTER: ExploreFilter = {
+  layers: ['states', 'peaks'],
+  region: 'all',
+  peakSet: 'every',
+};
+
+/** What Explore shows, what is selected, and where each change sends the camera. */
+export function useExplore() {
+  const [filter, setFilter] = useState(FIRST_FILTER);
+  const [chosen, setChosen] = useState<Feature | null>(null);
+  const [framing, setFraming] = useState<Framing>({ type: 'region' });
+  const scene = exploreScene(filter);
+  const selected = chosen && scene.features.includes(chosen) ? chosen : null;
+
+  const select = (feature: Feature | null) => {
+    setChosen(feature);
+    setFraming({ type: 'keep', feature });
+  };
+  const goTo = (feature: Feature) => {
+    setChosen(feature);
+    setFraming({ type: 'feature', feature });
+  };
+  const changeFilter = (next: ExploreFilter) => {
+    setFilter(next);
+    if (next.region !== filter.region) setFraming({ type: 'region' });
+  };
+  const toggle = (layer: TopicId) => {
+    const isOn = filter.layers.includes(layer);
+    const layers = isOn ? filter.layers.filter((on) => on !== layer) : [...filter.layers, layer];
+    setFilter({ ...filter, layers });
+    if (layer !== 'islands') return;
+    setChosen(null);
+    setFraming(
+      isOn ? { type: 'region' } : { type: 'feature', feature: featuresOfKind('island')[0]! },
+    );
+  };
+
+  return { filter, scene, selected, framing, select, goTo, changeFilter, toggle };
+}

@@ -1,0 +1,27 @@
+import { defineConfig } from '@playwright/test';
+import { findChromium } from './scripts/chromium';
+
+const port = Number(process.env.PORT ?? 4173);
+const folder = process.env.WEB_DIR ?? 'dist';
+
+export default defineConfig({
+  testDir: 'e2e',
+  fullyParallel: true,
+  forbidOnly: true,
+  timeout: 180_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: {
+    baseURL: `http://localhost:${port}`,
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    isMobile: true,
+    actionTimeout: 20_000,
+    launchOptions: { executablePath: findChromium() },
+  },
+  webServer: {
+    command: `npx serve ${folder} --no-clipboard --no-request-logging -l tcp://localhost:${port}`,
+    env: { NO_UPDATE_CHECK: '1' },
+    port,
+  },
+});

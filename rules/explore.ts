@@ -1,0 +1,44 @@
+import { featuresOfKind } from '@/geo/catalog';
+import { groundFor } from '@/geo/scene';
+import type { PeakSetId, TopicId } from '@/types/activity';
+import type { Feature, FeatureKind, RegionId } from '@/types/geography';
+import type { Scene } from '@/types/map';
+import { byHeight } from './facts';
+import { featuresInScope } from './scope';
+
+export const LAYERS = [
+  'states',
+  'capitals',
+  'rivers',
+  'lakes',
+  'peaks',
+  'ranges',
+  'islands',
+] as const;
+
+export interface ExploreFilter {
+  layers: readonly TopicId[];
+  region: RegionId;
+  peakSet: PeakSetId;
+}
+
+export function exploreScene({ layers, region, peakSet }: ExploreFilter): Scene {
+  const features = LAYERS.filter((topic) => layers.includes(topic)).flatMap((topic) =>
+    // Hawaii is a place as much as a layer, so the region filter does not empty it.
+    topic === 'islands'
+      ? featuresOfKind('island')
+      : featuresInScope({ topic, region, peakSet: topic === 'peaks' ? peakSet : null }),
+  );
+  return { ground: groundFor(features), region, features };
+}
+
+const LABEL_ORDER: FeatureKind[] = ['island', 'capital', 'range', 'river', 'lake', 'state', 'peak'];
+
+/** The selection, then famous peaks, then the other kinds; higher peaks before lower ones. */
+export function inLabelOrder(features: readonly Feature[], selected: Feature | null): Feature[] {
+  const rank = (feature: Feature) => {
+    if (feature === selected) return -2;
+    return feature.peak?.famous ? -1 : LABEL_ORDER.indexOf(feature.kind);
+  };
+  return [...features].sort((a, b) => rank(a) - rank(b) || byHeight(a, b));
+}

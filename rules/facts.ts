@@ -1,0 +1,57 @@
+import { featureById, featuresOfKind } from '@/geo/catalog';
+import type { Feature, PeakFacts } from '@/types/geography';
+import { listInWords, withCommas } from '@/utils/words';
+import { plain } from './names';
+
+const METERS_PER_FOOT = 0.3048;
+const MOST_STATES_NAMED = 4;
+
+export function byHeight(a: Feature, b: Feature): number {
+  return (b.peak?.elevationFt ?? 0) - (a.peak?.elevationFt ?? 0);
+}
+
+/** Compares plain letters, so that Oʻahu sorts as Oahu on every platform. */
+export function byName(a: Feature, b: Feature): number {
+  return plain(a.name) < plain(b.name) ? -1 : 1;
+}
+
+export function peaksByHeight(): Feature[] {
+  return featuresOfKind('peak').sort(byHeight);
+}
+
+export function feetOf(peak: PeakFacts): string {
+  return `${withCommas(peak.elevationFt)} feet`;
+}
+
+export function metersOf(peak: PeakFacts): string {
+  return `${withCommas(peak.elevationFt * METERS_PER_FOOT)} meters`;
+}
+
+export function statesOf({ stateIds }: Feature): string {
+  if (stateIds.length > MOST_STATES_NAMED) return `${stateIds.length} states`;
+  return listInWords(stateIds.map((id) => featureById(id).name));
+}
+
+/** The name as feedback says it: a capital with its state, a river or range with "the". */
+export function spokenName(feature: Feature): string {
+  if (feature.kind === 'capital') return `${feature.name}, the capital of ${statesOf(feature)}`;
+  const takesThe = feature.kind === 'river' || feature.kind === 'range';
+  return takesThe ? `the ${feature.name}` : feature.name;
+}
+
+/** The short line under a name in a list. */
+export function summaryOf(feature: Feature): string {
+  const { kind, peak, id, description } = feature;
+  if (peak) return [feetOf(peak), statesOf(feature), peak.range].filter(Boolean).join(' · ');
+  if (kind !== 'state') return description;
+  return `Capital: ${featuresOfKind('capital').find(({ stateId }) => stateId === id)?.name}`;
+}
+
+/** One sentence about a peak, for after an answer. */
+export function peakLine(feature: Feature, peak: PeakFacts): string {
+  if (peak.highPointOf) {
+    return `At ${feetOf(peak)}, it is the highest point in ${featureById(peak.highPointOf).name}.`;
+  }
+  const range = peak.range ? `the ${peak.range}, in ` : '';
+  return `It rises to ${feetOf(peak)} in ${range}${statesOf(feature)}.`;
+}
