@@ -1,0 +1,85 @@
+import { wholePlan } from '@/rules/plans';
+import { fakeDisk, launchOn, RIVERS } from '@/testing/device';
+import { fakeSchool } from '@/testing/fakeSchool';
+
+const LINK = 'usgeography://activity/rivers/all/find';
+
+async function withSchool(options) {
+  const app = await launchOn(fakeDisk());
+  const school = fakeSchool(options);
+  app.useSchoolStore.setState({ school });
+  app.declareToSchool();
+  const [sam, kim] = [app.addLearner('Sam'), app.addLearner('Kim')];
+  app.changeSettings({ schoolLearnerId: sam });
+  return { app, school, sam, kim };
+}
+
+test('only the linked learner’s finished assignment rounds are reported', async () => {
+  const { app, school, sam, kim } = await withSchool();
+  const assignmentId = app.assign([sam, kim]);
+  for (const learnerId of [kim, null, sam]) {
+    await app.chooseLearner(learnerId);
+    app.play({ count: 5 });
+    app.play({ plan: wholePlan({ ...RIVERS, topic: 'lakes' }) });
+    app.play({ wrong: 10 });
+    app.play({ wrong: 3 });
+  }
+  await app.settle();
+  expect(school.reports).toEqual([
+    { assignmentId, learnerId: sam, accuracy: 50, status: 'inProgress' },
+    { assignmentId, learnerId: sam, accuracy: 85, status: 'done' },
+  ]);
+  expect(app.useSchoolStore.getState().available).toBe(true);
+});
+
+test.each([{ available: false }, { refuses: true }, { delayMs: Infinity }])(
+  'a school with %p changes no round',
+  async (options) => {
+    const { app, school, sam } = await withSchool(options);
+    const id = app.assign([sam]);
+    await app.chooseLearner(sam);
+    app.play();
+    expect(app.progressOf(sam).targets[id].status).toBe('done');
+    await app.settle();
+    expect(school.reports).toEqual([]);
+    expect(app.useSchoolStore.getState().available).toBe(false);
+  },
+);
+
+test('a link starts the activity for the linked learner, and makes its assignment once', async () => {
+  const { app, sam, kim } = await withSchool();
+  await app.chooseLearner(kim);
+  expect(await app.followLink(LINK)).toBe('Round');
+  expect(await app.followLink(`${LINK}/?from=schoolwork`)).toBe('Round');
+  const { assignments } = app.roster();
+  expect(assignments).toMatchObject([{ ...RIVERS, title: 'Rivers Find, All', targetAccuracy: 80 }]);
+  expect(app.useRoundStore.getState().round).toMatchObject({
+    learnerId: sam,
+    assignmentId: assignments[0].id,
+  });
+  expect(app.progressOf(kim).targets).toEqual({});
+});
+
+test('with nobody linked, a link is free practice', async () => {
+  const app = await launchOn(fakeDisk());
+  expect(await app.followLink(LINK)).toBe('Round');
+  expect(app.useRoundStore.getState().round).toMatchObject({
+    ...RIVERS,
+    learnerId: null,
+    assignmentId: null,
+  });
+});
+
+test.each([
+  ['usgeography://activity/rivers/all/puzzle', 'Home'],
+  ['usgeography://activity/states/hawaii/find', 'Home'],
+  ['usgeography://activity/__proto__/%', 'Home'],
+  ['usgeography://Adults/Settings', 'Home'],
+  ['usgeography:///', null],
+  ['http://localhost:3000/activity/rivers/all/find', null],
+])('%s opens %s and starts nothing', async (url, screen) => {
+  const { app } = await withSchool();
+  expect(await app.followLink(url)).toBe(screen);
+  expect(app.useRoundStore.getState().round).toBeNull();
+  expect(app.roster().assignments).toEqual([]);
+});
