@@ -1,5 +1,7 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { TopicId } from './activity';
+import type { AdultRoutes } from './adultNavigation';
 
 export type Routes = {
   ProfilePicker: undefined;
@@ -10,7 +12,7 @@ export type Routes = {
   Round: undefined;
   MyAssignments: undefined;
   /** The PIN gate and every screen behind it. */
-  Adults: undefined;
+  Adults: NavigatorScreenParams<AdultRoutes> | undefined;
   Credits: undefined;
 };
 
