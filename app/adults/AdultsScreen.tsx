@@ -1,6 +1,7 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
+import { useDraftStore } from '@/stores/draftStore';
 import { openEveryProgress } from '@/stores/progressStore';
 import { chooseLearner } from '@/stores/sessionStore';
 import { useSettingsStore } from '@/stores/settingsStore';
@@ -35,6 +36,13 @@ export function AdultsScreen({ navigation }: ScreenProps<'Adults'>) {
 
   const unlock = async () => {
     await openEveryProgress();
+    // The stack opens on an editor, above the dashboard, if locking cut one short.
+    const { draft } = useDraftStore.getState();
+    navigation.replaceParams(
+      draft
+        ? { screen: draft.screen, params: { id: draft.id }, initial: false }
+        : { screen: 'Dashboard' },
+    );
     setGate(AppState.currentState === 'background' ? 'relocked' : 'open');
   };
 

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { AdultModeSwitch } from '@/components/adults/AdultModeSwitch';
 import { LearnerRow } from '@/components/adults/LearnerRow';
 import { Button } from '@/components/Button';
@@ -8,7 +8,6 @@ import { Page } from '@/components/Page';
 import { PageList } from '@/components/PageList';
 import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
-import { useDraftStore } from '@/stores/draftStore';
 import { useRosterStore } from '@/stores/rosterStore';
 import { useSettingsStore } from '@/stores/settingsStore';
 import type { AdultScreenProps } from '@/types/adultNavigation';
@@ -16,12 +15,6 @@ import type { AdultScreenProps } from '@/types/adultNavigation';
 export function DashboardScreen({ navigation }: AdultScreenProps<'Dashboard'>) {
   const learners = useRosterStore((roster) => roster.learners);
   const [wasModeOff] = useState(() => !useSettingsStore.getState().adultMode);
-
-  // Returns to an editor that the gate closed with unsaved entries.
-  useEffect(() => {
-    const { draft } = useDraftStore.getState();
-    if (draft) navigation.navigate(draft.screen, { id: draft.id });
-  }, [navigation]);
 
   const header = (
     <>
