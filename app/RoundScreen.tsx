@@ -1,4 +1,4 @@
-import { usePreventRemove } from '@react-navigation/native';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 import { ConfirmDialog } from '@/components/Dialog';
 import { Puzzle } from '@/components/puzzle/Puzzle';
@@ -31,7 +31,11 @@ function Round({ round, onHome }: { round: Attempt; onHome: () => void }) {
     return sceneFor(scope, featuresInScope(scope));
   }, [topic, region, peakSet]);
 
-  usePreventRemove(state === 'inProgress', () => setDialog('quit'));
+  // Only a link from Schoolwork resets the stack, and it has already said where to go.
+  const { dispatch } = useNavigation();
+  usePreventRemove(state === 'inProgress', ({ data: { action } }) =>
+    action.type === 'RESET' ? dispatch(action) : setDialog('quit'),
+  );
   useEffect(() => {
     if (state === 'abandoned') onHome();
   }, [state, onHome]);
