@@ -16,10 +16,11 @@ const BADGES: Record<AssignmentStatus, ComponentProps<typeof Badge>> = {
 interface Props extends Assigned {
   status: AssignmentStatus;
   onPress?: () => void;
+  divided?: boolean;
 }
 
 /** One learner's standing in one assignment. */
-export function AssignmentRow({ assignment, target, status, onPress }: Props) {
+export function AssignmentRow({ assignment, target, status, ...row }: Props) {
   const { title, targetAccuracy, dueAt } = assignment;
   const activity = activityTitle(assignment);
   const lines = [
@@ -35,7 +36,7 @@ export function AssignmentRow({ assignment, target, status, onPress }: Props) {
       detail={lines.join('\n')}
       label={[title, BADGES[status].text, ...lines].join(', ')}
       trailing={<Badge {...BADGES[status]} />}
-      onPress={onPress}
+      {...row}
     />
   );
 }

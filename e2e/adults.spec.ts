@@ -84,7 +84,7 @@ test('checks 8 and 9: Sam passes an assignment with 17 of 20 rivers, and is then
   await page.reload();
   await openAdults(page);
   await button(page, 'Sam, Last active').tap();
-  await expect(shown(page, 'attempt')).toHaveText([/17 of 20 correct, 3 wrong.*85%/]);
+  await expect(shown(page, 'attempt')).toHaveText([/17 of 20 correct\s3 wrong.*85%/]);
   await expect(shown(page, 'topic-accuracy')).toHaveText([/Rivers.*85%/]);
   await button(page, 'Edit learner').tap();
   await button(page, 'Delete learner').tap();

@@ -39,7 +39,7 @@ test('a round resumes after a reload, and is abandoned after 30 minutes', async 
 
   await page.reload();
   await page.clock.fastForward('31:00');
-  await expect(await attemptsOfLearner1(page)).toHaveText([/1 of 8 correct.*Abandoned/]);
+  await expect(await attemptsOfLearner1(page)).toHaveText([/1 of 8 correct.*Abandoned/s]);
 });
 
 test('a failed write says so, play goes on, and Retry saves it all', async ({ page }) => {

@@ -5,6 +5,7 @@ import { format } from 'date-fns/format';
 import { startOfMonth } from 'date-fns/startOfMonth';
 
 const WEEK = 7;
+const MOST_WEEKS = 6;
 
 /** Work is on time through the last millisecond of the local day. */
 export function dueAtOf(day: Date | number): number {
@@ -24,12 +25,12 @@ export function dueInWords(dueAt: number | null): string {
   return dueAt === null ? 'No due date' : `Due ${dayInWords(dueAt)}`;
 }
 
-/** A month as rows from Sunday to Saturday, with null for the days of other months. */
+/** A month as six rows from Sunday to Saturday, with null for the days of other months. */
 export function weeksOf(month: Date): (Date | null)[][] {
   const start = startOfMonth(month);
   const days = eachDayOfInterval({ start, end: endOfMonth(month) });
   const lead = start.getDay();
-  return Array.from({ length: Math.ceil((lead + days.length) / WEEK) }, (_, week) =>
+  return Array.from({ length: MOST_WEEKS }, (_, week) =>
     Array.from({ length: WEEK }, (_, weekday) => days[week * WEEK + weekday - lead] ?? null),
   );
 }

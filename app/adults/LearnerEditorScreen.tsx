@@ -1,11 +1,9 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { AvatarChoice } from '@/components/adults/AvatarChoice';
 import { DeleteButton } from '@/components/adults/DeleteButton';
 import { EditorPage } from '@/components/adults/EditorPage';
 import { FormField } from '@/components/adults/FormField';
-import { Avatar } from '@/components/Avatar';
-import { ChipChoice } from '@/components/ChipChoice';
-import { AVATAR_COLORS, AVATARS } from '@/constants/avatars';
+import { AVATAR_COLORS } from '@/constants/avatars';
 import { useDraft } from '@/hooks/useDraft';
 import { checkName } from '@/rules/forms';
 import { deleteLearner, saveLearner, whyNoNewLearner } from '@/stores/learnerActions';
@@ -56,16 +54,11 @@ export function LearnerEditorScreen({ navigation, route }: AdultScreenProps<'Lea
         autoCapitalize="words"
         autoCorrect={false}
       />
-      <ChipChoice
-        title="Avatar color"
-        options={AVATAR_COLORS}
-        labelOf={(color) => AVATARS[color].label}
+      <AvatarChoice
+        name={name.value ?? ''}
         value={values.color}
         onChange={(color) => change({ color })}
       />
-      <View style={{ alignItems: 'center' }}>
-        <Avatar learner={{ name: name.value ?? '', color: values.color }} size={72} />
-      </View>
       {saved && (
         <DeleteButton
           label="Delete learner"

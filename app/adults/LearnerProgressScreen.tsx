@@ -30,19 +30,17 @@ export function LearnerProgressScreen({ navigation, route }: AdultScreenProps<'L
     <>
       <TopicAccuracy learnerId={id} />
       <Section title="Assignments">
-        {assigned.length === 0 && (
-          <Card>
+        <Card>
+          {assigned.length === 0 && (
             <Row
               title="Nothing assigned yet"
               detail="Add one under Assignments on the dashboard."
             />
-          </Card>
-        )}
-        {assigned.slice(0, shown).map((item) => (
-          <Card key={item.assignment.id}>
-            <AssignmentRow {...item} />
-          </Card>
-        ))}
+          )}
+          {assigned.slice(0, shown).map((item, index) => (
+            <AssignmentRow key={item.assignment.id} {...item} divided={index > 0} />
+          ))}
+        </Card>
         {assigned.length > shown && (
           <Button
             kind="plain"

@@ -7,16 +7,20 @@ import { accuracyOf, scoreOf } from '@/rules/score';
 import type { PastAttempt } from '@/types/records';
 import { clockTime } from '@/utils/words';
 
-const COVERAGE_NOTES = { whole: '', quick: ' (Quick 10)', missed: ' (missed only)' };
+const COVERAGE_NOTES = { whole: '', quick: 'Quick 10: ', missed: 'Missed only: ' };
 
 export function AttemptRow({ attempt }: { attempt: PastAttempt }) {
   const score = scoreOf(attempt.items);
-  const counts = `${score.correct} of ${score.total} correct, ${score.wrong} wrong, ${score.hinted} hinted, in ${clockTime(attempt.activeMs)}`;
+  const lines = [
+    momentInWords(attempt.endedAt),
+    `${COVERAGE_NOTES[attempt.coverage]}${score.correct} of ${score.total} correct`,
+    `${score.wrong} wrong, ${score.hinted} hinted, time ${clockTime(attempt.activeMs)}`,
+  ];
   return (
     <Row
       testID="attempt"
-      title={activityTitle(attempt) + COVERAGE_NOTES[attempt.coverage]}
-      detail={`${momentInWords(attempt.endedAt)}\n${counts}`}
+      title={activityTitle(attempt)}
+      detail={lines.join('\n')}
       trailing={
         attempt.state === 'finished' ? (
           <Type kind="heading">{accuracyOf(score)}%</Type>

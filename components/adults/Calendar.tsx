@@ -9,7 +9,7 @@ import { IconButton } from '@/components/IconButton';
 import { Overlay } from '@/components/Overlay';
 import { Touch } from '@/components/Touch';
 import { Type } from '@/components/Type';
-import { corner, gap } from '@/constants/theme';
+import { corner, gap, TOUCH_SIZE } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
 import { dueAtOf, weeksOf } from '@/rules/dates';
 
@@ -105,6 +105,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   fill: { flex: 1 },
   cell: {
+    minHeight: TOUCH_SIZE,
     width: `${100 / 7}%`,
     alignItems: 'center',
     justifyContent: 'center',

@@ -10,7 +10,7 @@ interface Props {
   title: string;
   /** Why nothing can be saved here, as the editor opens. It then takes the form's place. */
   refusal: string | null;
-  /** Shown by Save, for a problem that may be scrolled out of view. */
+  /** Stays at the foot of the page, for a problem that may be scrolled out of view. */
   problem?: string | false;
   onSave: () => void;
   /** From `useDraft`. */
@@ -18,18 +18,17 @@ interface Props {
   children: ReactNode;
 }
 
-/** A form with Save above the keyboard, and a question before its entries are lost. */
+/** Save is in the header, so that a phone on its side has room for a field and the keyboard. */
 export function EditorPage({ title, problem, onSave, question, children, ...props }: Props) {
   const { goBack } = useNavigation();
   const [refusal] = useState(props.refusal);
-  const footer = (
-    <>
-      <Problem text={problem} />
-      <Button label="Save" onPress={onSave} />
-    </>
-  );
   return (
-    <Page title={title} onBack={goBack} footer={refusal ? null : footer}>
+    <Page
+      title={title}
+      onBack={goBack}
+      actions={!refusal && <Button size="small" label="Save" onPress={onSave} />}
+      footer={problem && <Problem text={problem} />}
+    >
       {refusal ? (
         <EmptyNote icon="alert-circle-outline" title="Cannot add another" line={refusal} />
       ) : (

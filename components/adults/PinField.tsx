@@ -37,6 +37,7 @@ export function PinField({ label, note, onEnter }: Props) {
       onSubmitEditing={() => digits && setProblem(`A PIN is ${PIN_LENGTH} digits.`)}
       submitBehavior="submit"
       blurOnSubmit={false}
+      placeholder={'–'.repeat(PIN_LENGTH)}
       autoFocus
       secureTextEntry
       inputMode="numeric"
