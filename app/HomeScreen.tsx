@@ -33,9 +33,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   const who = (
     <>
       <Avatar learner={learner} size={28} />
-      <Type kind="control" numberOfLines={1}>
-        {name}
-      </Type>
+      <Type kind="control">{name}</Type>
     </>
   );
 
@@ -43,7 +41,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
     <Page
       title="US Geography"
       actions={
-        <>
+        <View style={styles.who}>
           {adultMode ? (
             <Touch label={`${name}, switch profile`} onPress={switchProfile} style={styles.who}>
               {who}
@@ -57,7 +55,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
             label="Adults"
             onPress={() => navigation.navigate('Adults')}
           />
-        </>
+        </View>
       }
     >
       <View style={styles.cards}>
@@ -103,7 +101,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
 }
 
 const styles = StyleSheet.create({
-  who: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '38%' },
+  who: { flexDirection: 'row', alignItems: 'center', gap: 6, flexShrink: 1 },
   cards: { gap: gap.xs },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: gap.xs },
 });

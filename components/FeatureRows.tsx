@@ -1,4 +1,3 @@
-import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useColors } from '@/hooks/useColors';
 import { summaryOf } from '@/rules/facts';
@@ -40,11 +39,10 @@ interface Props {
   onSelect: (feature: Feature) => void;
   /** What to do when there are no rows. */
   emptyLine: string;
-  header?: ReactElement;
 }
 
 /** Features by name, for the Answer Key and Explore. */
-export function FeatureRows({ features, selected, onSelect, emptyLine, header }: Props) {
+export function FeatureRows({ features, selected, onSelect, emptyLine }: Props) {
   return (
     <FlatList
       data={features}
@@ -52,7 +50,6 @@ export function FeatureRows({ features, selected, onSelect, emptyLine, header }:
       style={styles.list}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      ListHeaderComponent={header}
       ListEmptyComponent={<EmptyNote icon="search" title="Nothing found" line={emptyLine} />}
       renderItem={({ item }) => (
         <FeatureRow feature={item} isSelected={item === selected} onSelect={onSelect} />

@@ -34,7 +34,12 @@ export function Page({ title, onBack, leading, actions, footer, scrolls = true, 
       <View style={[bar, { paddingTop: safe.top, borderBottomWidth: 1 }]}>
         <View style={[styles.header, onBack && styles.headerWithBack]}>
           {onBack ? <IconButton icon="arrow-back" label="Back" onPress={onBack} /> : leading}
-          <Type kind="heading" role="heading" aria-level={1} style={styles.fill}>
+          <Type
+            kind="heading"
+            role="heading"
+            aria-level={1}
+            style={onBack ? styles.fill : styles.title}
+          >
             {title}
           </Type>
           {actions}
@@ -68,9 +73,13 @@ export const pageColumn = { ...column, padding: gap.m };
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  // Keeps its width, so that actions with no room beside it move to a line of their own.
+  title: { flexGrow: 1 },
   header: {
     ...column,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     gap: gap.xs,
     minHeight: 56,

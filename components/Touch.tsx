@@ -11,6 +11,14 @@ export interface TouchProps extends Omit<PressableProps, 'style' | 'onPress'> {
 
 /** The base of every control: named, at least 44 pt, dimmed while pressed, with a haptic. */
 export function Touch({ label, onPress, style, disabled, ...rest }: TouchProps) {
+  // A browser presses a button on Space, but leaves a checkbox or radio to us.
+  const spaceKey = (rest.role === 'checkbox' || rest.role === 'radio') && {
+    onKeyDown: (event: { key?: string; preventDefault(): void }) => {
+      if (event.key !== ' ' || disabled) return;
+      event.preventDefault();
+      onPress();
+    },
+  };
   return (
     <Pressable
       role="button"
@@ -26,6 +34,7 @@ export function Touch({ label, onPress, style, disabled, ...rest }: TouchProps) 
         pressed && styles.pressed,
         disabled && styles.off,
       ]}
+      {...spaceKey}
       {...rest}
     />
   );

@@ -9,7 +9,7 @@ interface Props extends TextProps {
   centered?: boolean;
 }
 
-const base = { flexShrink: 1 };
+const base = { flexShrink: 1, minWidth: 0 };
 const center = { textAlign: 'center' } as const;
 
 /** All text in the app. It follows the system text size up to 200%, and wraps to fit. */

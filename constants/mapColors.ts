@@ -3,11 +3,11 @@ export const lightMap = {
   neighbor: '#E4E6E9',
   neighborEdge: '#C3CAD1',
   frame: '#5F7385',
-  land: '#F4F2DC',
+  land: '#E6EDD0',
   /** No green and no red, which mean right and wrong. */
-  states: ['#FBEFB8', '#E3DAF5', '#FCDFBB', '#F3DDF0', '#EBE3D3'],
-  terrain: ['#EFE8C4', '#E9DAB0', '#E1C99F', '#D8B993', '#D2B39C'],
-  ranges: ['#8A5A1E', '#6A45A8', '#1F6A85', '#9C3D86'],
+  states: ['#FAEA9F', '#D9CDF4', '#FCD5A5', '#F4D0EE', '#E3D8BE'],
+  terrain: ['#F3EFCB', '#EFE1B4', '#E6CE9F', '#DBBA90', '#D5B39A'],
+  ranges: ['#7D4F16', '#6A45A8', '#1A607A', '#92357C'],
   slot: '#FFFFFF',
   border: '#615C58',
   veil: '#E4E6E9',
@@ -23,7 +23,7 @@ export const lightMap = {
     wrong: { ink: '#B71C1C', fill: '#F08A8A' },
     hinted: { ink: '#7A4F00', fill: '#F5C451' },
     shown: { ink: '#3F4956', fill: '#AEB7C2' },
-    accent: { ink: '#B23F06', fill: '#FF9556' },
+    accent: { ink: '#A83A04', fill: '#FF9556' },
   },
 };
 
@@ -34,7 +34,7 @@ export const darkMap: MapColors = {
   neighbor: '#23262A',
   neighborEdge: '#363B41',
   frame: '#70869A',
-  land: '#33362E',
+  land: '#2D382C',
   states: ['#4B462B', '#3D3859', '#523F2B', '#4C354D', '#3F4046'],
   terrain: ['#3C3C30', '#464134', '#504738', '#5A4D3E', '#625448'],
   ranges: ['#E8B872', '#C4A9F5', '#7FCBE3', '#F0A3DF'],

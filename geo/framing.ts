@@ -2,7 +2,7 @@ import type { Bounds, Feature, RegionId } from '@/types/geography';
 import type { Framing, Scene } from '@/types/map';
 import { extentOf, type Atlas } from './atlas';
 import { boundsAround, centerOf, grown, holds, unionOf } from './bounds';
-import { frame, limited, limitsFor, toScreen, zoomed, type Camera, type Stage } from './camera';
+import { frame, limitsFor, toScreen, zoomed, type Camera, type Stage } from './camera';
 import { featureById, featuresOfKind } from './catalog';
 
 export const COUNTRY: Bounds = [0, 0, 1000, 700];
@@ -52,9 +52,11 @@ export function cameraFor(
   current: Camera,
 ): Camera {
   if (framing.type === 'region') return regionCamera(atlas, scene, stage);
-  if (framing.type === 'feature') return frame(surroundingsOf(atlas, framing.feature), stage);
-
   const limits = limitsFor(worldOf(atlas, scene), stage);
+  if (framing.type === 'feature') {
+    const framed = frame(surroundingsOf(atlas, framing.feature), stage);
+    return framed.k < limits.minZoom ? zoomed(framed, 1, limits.focus, limits) : framed;
+  }
   const kept = zoomed(current, 1, limits.focus, limits);
   const { feature } = framing;
   if (!feature) return kept;
@@ -66,5 +68,5 @@ export function cameraFor(
     { x: needed[2], y: needed[3] },
   ];
   if (corners.every((corner) => holds(stage.clear, toScreen(kept, corner), -12))) return kept;
-  return limited(frame(needed, stage, { maxZoom: kept.k }), limits);
+  return zoomed(frame(needed, stage, { maxZoom: kept.k }), 1, limits.focus, limits);
 }

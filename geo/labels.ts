@@ -12,6 +12,8 @@ export interface LabelRequest {
   beside: number;
   /** A label wider than this waits for more zoom. */
   maxWidth?: number;
+  /** Covers an obstacle rather than wait, though never another label. */
+  insists?: boolean;
 }
 
 export interface PlacedLabel<Request> {
@@ -51,22 +53,23 @@ export function placeLabels<Request extends LabelRequest>(
   obstacles: readonly Bounds[],
   view: Bounds,
 ): PlacedLabel<Request>[] {
-  const taken = [...obstacles];
-  const isFree = (box: Bounds) =>
+  const placed: PlacedLabel<Request>[] = [];
+  const isOpen = (box: Bounds) =>
     box[0] >= view[0] &&
     box[1] >= view[1] &&
     box[2] <= view[2] &&
     box[3] <= view[3] &&
-    !taken.some((other) => overlaps(box, other));
+    !placed.some((other) => overlaps(box, other.box));
+  const isClear = (box: Bounds) => !obstacles.some((obstacle) => overlaps(box, obstacle));
 
-  const placed: PlacedLabel<Request>[] = [];
   for (const request of requests) {
     if (!holds(view, request.at)) continue;
     for (const text of request.texts) {
       const width = widthOf(text, request.fontSize);
-      const box = width <= (request.maxWidth ?? Infinity) && placesFor(request, width).find(isFree);
+      if (width > (request.maxWidth ?? Infinity)) continue;
+      const places = placesFor(request, width).filter(isOpen);
+      const box = places.find(isClear) ?? (request.insists ? places[0] : undefined);
       if (!box) continue;
-      taken.push(box);
       placed.push({ request, text, box });
       break;
     }

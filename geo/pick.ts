@@ -24,6 +24,7 @@ const RIVAL_RANGE = Math.sqrt(FINGER ** 2 + CLEAR_LEAD);
 const PLAUSIBLE_LEAD = 22 ** 2;
 const LEAST_ZOOM_STEP = 2;
 const ZOOM_MARGIN = 14;
+const SMALL_ROOM = 3;
 
 /** What a quiz tap means. `askedId` matters only where ranges overlap. */
 export function pickInQuiz(
@@ -52,10 +53,14 @@ export function pickInQuiz(
 /** Close enough to give each of the crowd a finger's room, as far as they all stay in view. */
 function closerLook(crowd: Reach[], tap: Point, zoom: number, stage: Stage): Camera {
   const aims = crowd.map(({ feature, nearest, room }) => {
-    const isCompact = room > 0 && distanceBetween(feature.labelPoint, tap) * zoom <= FINGER;
+    // A small area is kept in view whole; of a large one, the part by the tap will do.
+    const isSmall = room > 0 && room * zoom < SMALL_ROOM;
+    const isCompact = isSmall && distanceBetween(feature.labelPoint, tap) * zoom <= FINGER;
     return { at: isCompact ? feature.labelPoint : nearest, spare: isCompact ? 0 : room };
   });
-  let tightest = Infinity;
+  // Areas that lie against one another each need a finger's room of their own.
+  const adjoining = crowd.filter(({ feature }) => ['state', 'range'].includes(feature.kind));
+  let tightest = 3 * Math.min(...adjoining.map(({ room }) => room));
   aims.forEach((a, index) => {
     for (const b of aims.slice(index + 1)) {
       tightest = Math.min(tightest, distanceBetween(a.at, b.at) + a.spare + b.spare);

@@ -17,7 +17,7 @@ export interface Reach {
   inside: boolean;
   /** The feature's closest point to the tap. */
   nearest: Point;
-  /** The radius of the largest circle inside it, in map units. */
+  /** The outline's `room`, in map units; 0 for a point or a river. */
   room: number;
 }
 

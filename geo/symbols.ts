@@ -20,11 +20,13 @@ export interface NameRequest extends LabelRequest {
   ink: 'label' | 'stateLabel' | 'waterLabel';
 }
 
-const MARKER_RADIUS = 6;
+const MARKER_RADIUS = 5.5;
 const BADGE_RADIUS = 7.5;
 const ACCENT_RADIUS = 11;
 /** A shape under this many points across could be overlooked, so it gets a marker too. */
 const SPECK = 14;
+/** Further out than this zoom, state names would bury the peaks. */
+const STATES_AMONG_PEAKS = 0.5;
 
 function isSpeck(atlas: Atlas, feature: Feature, zoom: number): boolean {
   const { width, height } = sizeOf(atlas.outlines[feature.id]!.bounds);
@@ -77,6 +79,7 @@ export function namesFor(
 ): PlacedLabel<NameRequest>[] {
   const view: Bounds = [2, 2, stage.width - 2, stage.height - 2];
   const byId = new Map(symbols.map((symbol) => [symbol.id, symbol]));
+  const hasPeaks = symbols.some(({ shape }) => shape === 'peak');
   const requests = named.flatMap((feature): NameRequest[] => {
     const { id, kind, name, code } = feature;
     const symbol = byId.get(id);
@@ -87,10 +90,12 @@ export function namesFor(
       fontSize: (symbol?.tone === 'accent' ? 14 : 12) * textScale,
       at: toScreen(camera, feature.labelPoint),
       beside: symbol?.radius ?? (kind === 'state' || kind === 'range' ? 0 : 3),
+      insists: symbol?.tone === 'accent',
       ink: isWater ? 'waterLabel' : 'label',
     };
     const outline = atlas.outlines[id];
     if (kind === 'state' && !symbol) {
+      if (hasPeaks && camera.k < STATES_AMONG_PEAKS) return [];
       // Unmarked, a state's name is known by the shape around it, so it must stay inside.
       const maxWidth = outline!.room * camera.k * 2.8;
       return [{ ...request, maxWidth, fontSize: 11 * textScale, ink: 'stateLabel' }];

@@ -17,9 +17,9 @@ export interface PieceDrag {
   /** In screen points. */
   finger: SharedValue<Point>;
   choose(featureId: string): void;
-  lift(featureId: string, at: Point): void;
+  lift(featureId: string, from: Point): void;
   /** `at` is null when the system took the touch away. */
-  drop(at: Point | null): void;
+  drop(featureId: string, at: Point | null): void;
 }
 
 /** Carries a piece from the tray, and reports whether it landed in its slot. */
@@ -32,9 +32,9 @@ export function usePieceDrag(map: RefObject<MapHandle | null>, onPlace: (right: 
   const choose = (featureId: string) => sendToRound({ type: 'choose', featureId });
   const release = () => setHeld(null);
 
-  const lift = (featureId: string, at: Point) => {
+  const lift = (featureId: string, from: Point) => {
     choose(featureId);
-    liftedAt.current = at;
+    liftedAt.current = from;
     if (map.current) setHeld({ piece: askedFeature(), zoom: map.current.view().camera.k });
   };
 
@@ -48,13 +48,15 @@ export function usePieceDrag(map: RefObject<MapHandle | null>, onPlace: (right: 
     );
   };
 
-  const drop = (at: Point | null) => {
+  const drop = (featureId: string, at: Point | null) => {
     const view = map.current?.view();
     const { atlas } = useAtlasStore.getState();
     // Back on the tray, or on any other bar, a piece is put down for free.
     if (!at || !view || !atlas || !holds(view.stage.clear, at)) {
       return glideTo(liftedAt.current, RETURN_MS);
     }
+    // A second finger may have chosen another piece meanwhile.
+    choose(featureId);
     const piece = askedFeature();
     const fits = snaps(atlas, piece, toMap(view.camera, at), view.camera.k);
     onPlace(fits);

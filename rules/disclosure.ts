@@ -1,7 +1,8 @@
 import { featureById, featuresOfKind } from '@/geo/catalog';
-import type { Attempt, TopicId } from '@/types/activity';
+import { inRegion } from '@/geo/framing';
+import type { Attempt } from '@/types/activity';
 import type { Feature } from '@/types/geography';
-import type { Mark } from '@/types/map';
+import type { Mark, Scene } from '@/types/map';
 
 // What a quiz may show of its features. A name is tied to a place only once it is answered.
 
@@ -19,10 +20,15 @@ export function withMark(marks: readonly Mark[], mark: Mark): Mark[] {
   return [...marks.filter(({ feature }) => feature !== mark.feature), mark];
 }
 
-/** The newest answers first. State names help to place a peak, and are never its answer. */
-export function quizNames(topic: TopicId, answered: readonly Mark[]): Feature[] {
-  const names = answered.map(({ feature }) => feature).reverse();
-  return topic === 'peaks' ? [...names, ...featuresOfKind('state')] : names;
+/** State names help to place a peak, and are never its answer. */
+export function placeNames({ features, region }: Scene): Feature[] {
+  const isWanted = features[0]?.kind === 'peak' && region !== 'hawaii';
+  return isWanted ? featuresOfKind('state').filter((state) => inRegion(state, region)) : [];
+}
+
+/** The labels on a quiz's map, the newest answers first. */
+export function quizNames(scene: Scene, answered: readonly Mark[]): Feature[] {
+  return [...answered.map(({ feature }) => feature).reverse(), ...placeNames(scene)];
 }
 
 /** What the List and a screen reader call a feature. */

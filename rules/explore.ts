@@ -32,7 +32,7 @@ export function exploreScene({ layers, region, peakSet }: ExploreFilter): Scene 
   return { ground: groundFor(features), region, features };
 }
 
-const LABEL_ORDER: FeatureKind[] = ['island', 'capital', 'range', 'river', 'lake', 'state', 'peak'];
+const LABEL_ORDER: FeatureKind[] = ['island', 'capital', 'range', 'river', 'lake', 'peak', 'state'];
 
 /** The selection, then famous peaks, then the other kinds; higher peaks before lower ones. */
 export function inLabelOrder(features: readonly Feature[], selected: Feature | null): Feature[] {

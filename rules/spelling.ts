@@ -1,5 +1,6 @@
 import type { Feature } from '@/types/geography';
 import { missingLetters, type Slot } from './blanks';
+import { compareLetters } from './letterDiff';
 import { isGenericWord, plain, plainWords } from './names';
 
 export type SpellingVerdict = { type: 'right' | 'wrong' } | { type: 'unscored'; message: string };
@@ -25,22 +26,24 @@ export function checkSpelling(feature: Feature, slots: Slot[], typed: string): S
   return { type: 'wrong' };
 }
 
-/** The whole name that a wrong answer makes: as typed, or with its letters put in the blanks. */
-export function attemptedName(feature: Feature, slots: Slot[], typed: string): string {
-  const letters = lettersOf(typed);
-  const missing = missingLetters(slots).length;
-  if (letters.length - missing >= lettersOf(feature.name).length - letters.length) {
-    // An abbreviation is not a mistake, so it must not be marked as one.
-    return plainWords(typed)
-      .map((word) => asWrittenIn(feature.name, word))
-      .join(' ');
-  }
-  let next = 0;
-  return slots.map(({ letter, blank }) => (blank ? (letters[next++] ?? '') : letter)).join('');
+/** The whole name that a wrong answer makes: as typed, or in the blanks if that comes closer. */
+export function attemptedName({ name }: Feature, slots: Slot[], typed: string): string {
+  // An abbreviation is not a mistake, so it must not be marked as one.
+  const whole = typed
+    .split(/\s+/)
+    .map((word) => asWrittenIn(name, word))
+    .join(' ');
+  const letters = [...lettersOf(typed)];
+  const filled = slots.map(({ letter, blank }) => (blank ? (letters.shift() ?? '') : letter));
+  const inBlanks = [...filled, ...letters].join('');
+  const faults = (text: string) =>
+    [...compareLetters(name, text), ...compareLetters(text, name)].filter((it) => it.differs)
+      .length;
+  return faults(inBlanks) < faults(whole) ? inBlanks : whole;
 }
 
 function asWrittenIn(name: string, word: string): string {
-  return name.split(' ').find((written) => plainWords(written)[0] === word) ?? word;
+  return name.split(' ').find((written) => plainWords(written)[0] === plainWords(word)[0]) ?? word;
 }
 
 /** Missing letters may be typed with spaces or commas between them. */

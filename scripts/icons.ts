@@ -1,8 +1,8 @@
 // Draws the app's icons into assets/images. Run with `npx tsx scripts/icons.ts`.
-import { existsSync } from 'node:fs';
-import { delimiter, join } from 'node:path';
+import { join } from 'node:path';
 import { chromium } from '@playwright/test';
 import { lightColors } from '../constants/colors';
+import { findChromium } from './chromium';
 
 const OUTPUT_FOLDER = join(__dirname, '../assets/images');
 const ORANGE = lightColors.accent;
@@ -44,14 +44,6 @@ function drawIcon({ size, scale, ink, ground, cornerRadius = 0 }: Icon): string 
     <rect width="100" height="100" rx="${cornerRadius}" fill="${ground ?? 'none'}"/>
     <g transform="translate(${margin} ${margin}) scale(${scale})">${mark(ink)}</g>
   </svg>`;
-}
-
-/** Without one on the PATH, Playwright uses its own. */
-function findChromium(): string | undefined {
-  const folders: string[] = (process.env.PATH ?? '').split(delimiter);
-  return ['chromium', 'chromium-browser', 'google-chrome']
-    .flatMap((program) => folders.map((folder) => join(folder, program)))
-    .find((file) => existsSync(file));
 }
 
 async function main() {

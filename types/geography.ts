@@ -53,7 +53,7 @@ export interface PathPair {
 
 export interface Outline extends PathPair {
   bounds: Bounds;
-  /** The radius of the largest circle inside an area; 0 for a river. */
+  /** The radius of the circle that fits in an area at its label point; 0 for a river. */
   room: number;
   /** Index of a state's or range's fill; touching ones differ. */
   tint?: number;
@@ -69,7 +69,7 @@ export interface MapGeometry {
   neighbors: PathPair;
   /** The frames of Alaska and Hawaii. */
   insets: Bounds[];
-  /** Canada, cut to Alaska's frame. */
+  /** Canada and Russia, cut to Alaska's frame. */
   insetNeighbors: PathPair;
   districtOfColumbia: PathPair;
   /** U.S. land above each height, lowest first. */

@@ -25,7 +25,7 @@ function PeakDetails({ feature, peak }: { feature: Feature; peak: PeakFacts }) {
             text={`High point of ${featureById(peak.highPointOf).name}`}
           />
         )}
-        <Badge text={`${ordinal(rank)} highest of the ${peaks.length} here`} />
+        <Badge text={`${ordinal(rank)} highest of ${peaks.length} on this map`} />
       </View>
       <HeightPicture peak={peak} />
     </>

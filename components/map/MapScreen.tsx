@@ -36,7 +36,7 @@ export function MapScreen({ map, header, aside, footer, children }: Props) {
           {atlas && stage && <MapView {...map} atlas={atlas} stage={stage} />}
           <View style={[styles.over, styles.middle, sides]}>
             {aside && <View style={styles.aside}>{aside}</View>}
-            <View ref={clearRef} onLayout={measure} style={styles.clear}>
+            <View ref={clearRef} testID="clear-area" onLayout={measure} style={styles.clear}>
               {!atlas && (
                 <EmptyNote
                   icon="warning-outline"

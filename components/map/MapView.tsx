@@ -1,7 +1,8 @@
 import { useEffectEvent, useImperativeHandle, useLayoutEffect, useRef, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Atlas } from '@/geo/atlas';
-import { limitsFor, zoomed, type Camera, type Stage } from '@/geo/camera';
+import { holds } from '@/geo/bounds';
+import { limitsFor, toScreen, zoomed, type Camera, type Stage } from '@/geo/camera';
 import { cameraFor, regionCamera, worldOf } from '@/geo/framing';
 import type { MapTap } from '@/geo/pick';
 import { useMapCamera, type MapHandle } from '@/hooks/useMapCamera';
@@ -70,6 +71,12 @@ export function MapView(props: MapContent & { atlas: Atlas; stage: Stage }) {
     const closer = onTap?.({ at, camera: rig.live.get(), stage }, atlas);
     if (closer) rig.flyTo(closer);
   };
+  // About the highlighted feature, so that zooming in does not push it out of view.
+  const zoomBy = (factor: number) => {
+    const lit = framed && toScreen(heading(), framed.labelPoint);
+    const about = lit && holds(stage.clear, lit) ? lit : limits.focus;
+    rig.flyTo(zoomed(heading(), factor, about, limits));
+  };
 
   return (
     <View
@@ -81,11 +88,7 @@ export function MapView(props: MapContent & { atlas: Atlas; stage: Stage }) {
       <TouchSurface rig={rig} limits={limits} onTap={tapAt} />
       {onChoose && <Spots features={spots} labelOf={spotLabel} {...{ onChoose, camera, stage }} />}
       {stage.controls && (
-        <ZoomButtons
-          place={stage.controls}
-          onZoom={(factor) => rig.flyTo(zoomed(heading(), factor, limits.focus, limits))}
-          onFit={() => rig.flyTo(home)}
-        />
+        <ZoomButtons place={stage.controls} onZoom={zoomBy} onFit={() => rig.flyTo(home)} />
       )}
     </View>
   );

@@ -1,48 +1,59 @@
-import { memo } from 'react';
+import { memo, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { corner, gap } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
 import type { PieceDrag } from '@/hooks/usePieceDrag';
+import { useReducedMotion } from '@/hooks/useReducedMotion';
 import type { Feature } from '@/types/geography';
 import { Panel } from '../map/Panel';
 import { Touch } from '../Touch';
 import { Type } from '../Type';
 import { PieceShape } from './PieceShape';
 
-/** A finger that moves this far up or down is dragging a piece; sideways, it scrolls the tray. */
-const LIFT = 6;
+/** A finger that has moved this far up or down is carrying a piece; until then it scrolls. */
+const LIFT = 24;
+/** How long a flick keeps the tray moving, in seconds. */
+const COAST = 0.25;
 
 interface PieceProps {
   piece: Feature;
   isChosen: boolean;
   drag: PieceDrag;
+  scrollBy: (distance: number, isFlick: boolean) => void;
 }
 
-const TrayPiece = memo(function TrayPiece({ piece, isChosen, drag }: PieceProps) {
+// The tray is scrolled from here because a platform's own scrolling would take any drag that
+// starts more sideways than upward, as one toward a far coast does.
+const TrayPiece = memo(function TrayPiece({ piece, isChosen, drag, scrollBy }: PieceProps) {
   const colors = useColors();
+  const isLifted = useSharedValue(false);
   const { finger, choose, lift, drop } = drag;
   const { id } = piece;
   const pan = Gesture.Pan()
     .withTestId(`piece-${id}`)
-    .activeOffsetY([-LIFT, LIFT])
-    .onStart(({ absoluteX: x, absoluteY: y }) => {
+    .minDistance(6)
+    .maxPointers(1)
+    .onChange(({ absoluteX: x, absoluteY: y, translationX, translationY, changeX }) => {
       'worklet';
+      if (!isLifted.get() && Math.abs(translationY) < LIFT) {
+        return scheduleOnRN(scrollBy, -changeX, false);
+      }
       finger.set({ x, y });
-      scheduleOnRN(lift, id, { x, y });
+      if (!isLifted.get()) scheduleOnRN(lift, id, { x: x - translationX, y: y - translationY });
+      isLifted.set(true);
     })
-    .onUpdate(({ absoluteX: x, absoluteY: y }) => {
+    .onEnd(({ absoluteX: x, absoluteY: y, velocityX }, isReleased) => {
       'worklet';
-      finger.set({ x, y });
-    })
-    .onEnd(({ absoluteX: x, absoluteY: y }, isReleased) => {
-      'worklet';
-      scheduleOnRN(drop, isReleased ? { x, y } : null);
+      if (isLifted.get()) scheduleOnRN(drop, id, isReleased ? { x, y } : null);
+      else scheduleOnRN(scrollBy, -velocityX * COAST, true);
+      isLifted.set(false);
     });
   const chosen = { borderColor: colors.accent, backgroundColor: colors.accentTint };
   return (
-    <GestureDetector gesture={pan} touchAction="pan-x">
+    <GestureDetector gesture={pan}>
       <View collapsable={false}>
         <Touch
           testID="piece"
@@ -67,14 +78,27 @@ interface Props {
 }
 
 export function Tray({ pieces, chosen, drag }: Props) {
+  const list = useRef<FlatList<Feature>>(null);
+  const offset = useRef(0);
+  const isStill = useReducedMotion();
+  const scrollBy = (distance: number, isFlick: boolean) => {
+    if (isFlick && isStill) return;
+    offset.current = Math.max(0, offset.current + distance);
+    list.current?.scrollToOffset({ offset: offset.current, animated: isFlick });
+  };
   return (
     <Panel testID="tray" role="radiogroup" aria-label="Pieces" style={styles.tray}>
       <FlatList
+        ref={list}
         horizontal
         data={pieces}
         initialNumToRender={6}
+        scrollEventThrottle={1}
+        onScroll={({ nativeEvent }) => (offset.current = nativeEvent.contentOffset.x)}
         contentContainerStyle={styles.pieces}
-        renderItem={({ item }) => <TrayPiece piece={item} isChosen={item === chosen} drag={drag} />}
+        renderItem={({ item }) => (
+          <TrayPiece piece={item} isChosen={item === chosen} {...{ drag, scrollBy }} />
+        )}
       />
     </Panel>
   );

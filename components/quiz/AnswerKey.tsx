@@ -4,6 +4,8 @@ import { NO_SUGGESTIONS } from '@/constants/nameInput';
 import { gap } from '@/constants/theme';
 import { pickInExplore } from '@/geo/pick';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { placeNames } from '@/rules/disclosure';
+import { inLabelOrder } from '@/rules/explore';
 import { byHeight, byName } from '@/rules/facts';
 import { matchesSearch } from '@/rules/names';
 import { LONGEST_ANSWER } from '@/rules/spelling';
@@ -17,68 +19,67 @@ import { ClosableHeader } from '../ListDialog';
 import { MapWithList } from '../map/MapWithList';
 import { Overlay } from '../Overlay';
 
-interface ListProps {
-  features: readonly Feature[];
-  selected: Feature | null;
-  onSelect: (feature: Feature) => void;
-}
-
-function SearchableRows({ features, selected, onSelect }: ListProps) {
+export function AnswerKey({ scene, onClose }: { scene: Scene; onClose: () => void }) {
+  const [selected, setSelected] = useState<Feature | null>(null);
   const [query, setQuery] = useState('');
   const [isByHeight, setIsByHeight] = useState(false);
   const searched = useDeferredValue(query);
+  useAnnouncement(selected && `${selected.name}. ${selected.description}.`);
+
+  const { features } = scene;
   const rows = features
     .filter((f) => matchesSearch(f, searched))
     .sort(isByHeight ? byHeight : byName);
-  const tools = (
-    <View style={[chipRow, styles.tools]}>
-      <Field
-        {...NO_SUGGESTIONS}
-        label="Search"
-        placeholder="Search"
-        maxLength={LONGEST_ANSWER}
-        value={query}
-        onChangeText={setQuery}
-        style={styles.search}
-      />
-      {features[0]?.peak && (
-        <View role="radiogroup" aria-label="Order" style={chipRow}>
-          <Chip role="radio" label="Name" on={!isByHeight} onPress={() => setIsByHeight(false)} />
-          <Chip role="radio" label="Height" on={isByHeight} onPress={() => setIsByHeight(true)} />
-        </View>
-      )}
-    </View>
-  );
-  return (
-    <>
-      {tools}
-      <FeatureRows features={rows} {...{ selected, onSelect }} emptyLine="Try fewer letters." />
-    </>
-  );
-}
-
-export function AnswerKey({ scene, onClose }: { scene: Scene; onClose: () => void }) {
-  const [selected, setSelected] = useState<Feature | null>(null);
-  useAnnouncement(selected && `${selected.name}. ${selected.description}.`);
   const select = (feature: Feature) => {
     Keyboard.dismiss();
     setSelected(feature);
   };
+
   return (
     <Overlay label="Answer Key" onClose={onClose} style={styles.overlay}>
       <MapWithList
         map={{
           scene,
           marks: selected ? [{ feature: selected, tone: 'accent' }] : [],
-          named: selected
-            ? [selected, ...scene.features.filter((f) => f !== selected)]
-            : scene.features,
+          named: inLabelOrder([...features, ...placeNames(scene)], selected),
           framing: selected ? { type: 'feature', feature: selected } : undefined,
-          onTap: (tap, atlas) => setSelected(pickInExplore(atlas, scene.features, tap) ?? selected),
+          onTap: (tap, atlas) => setSelected(pickInExplore(atlas, features, tap) ?? selected),
         }}
       >
         <ClosableHeader title="Answer Key" onClose={onClose} />
-        <SearchableRows features={scene.features} selected={selected} onSelect={select} />
+        <View style={[chipRow, styles.tools]}>
+          <Field
+            {...NO_SUGGESTIONS}
+            label="Search"
+            placeholder="Search"
+            maxLength={LONGEST_ANSWER}
+            value={query}
+            onChangeText={setQuery}
+            style={styles.search}
+          />
+          {features[0]?.peak && (
+            <View role="radiogroup" aria-label="Order" style={chipRow}>
+              <Chip
+                role="radio"
+                label="Name"
+                on={!isByHeight}
+                onPress={() => setIsByHeight(false)}
+              />
+              <Chip
+                role="radio"
+                label="Height"
+                on={isByHeight}
+                onPress={() => setIsByHeight(true)}
+              />
+            </View>
+          )}
+        </View>
+        <FeatureRows
+          features={rows}
+          selected={selected}
+          onSelect={select}
+          emptyLine="Try fewer letters."
+        />
       </MapWithList>
     </Overlay>
   );

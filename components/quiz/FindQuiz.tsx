@@ -39,7 +39,7 @@ export function FindQuiz({ round, scene, dialog, onDialog, onNext }: ActivityPro
       map={{
         scene,
         marks: isRevealed ? withMark(withFlash, { feature: asked, tone: 'accent' }) : withFlash,
-        named: quizNames(round.topic, answered),
+        named: quizNames(scene, answered),
         framing: isRevealed ? { type: 'feature', feature: asked } : undefined,
         occasion: round.current,
         onTap: item.stage === 'open' ? tap : undefined,

@@ -1,7 +1,8 @@
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text, View, type TextStyle } from 'react-native';
+import { gap } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
 import { blanksText, spokenLetters, type Slot } from '@/rules/blanks';
-import { compareLetters } from '@/rules/letterDiff';
+import { compareLetters, type ComparedLetter } from '@/rules/letterDiff';
 import { Type } from '../Type';
 
 export function Blanks({ slots }: { slots: readonly Slot[] }) {
@@ -14,22 +15,35 @@ export function Blanks({ slots }: { slots: readonly Slot[] }) {
   );
 }
 
-/** The right spelling, with the letters that `attempted` lacks underlined and in color. */
-export function RightSpelling({ name, attempted }: { name: string; attempted: string }) {
+function Marked({ letters, style }: { letters: ComparedLetter[]; style: TextStyle }) {
   const colors = useColors();
-  const missed = [styles.missed, { color: colors.wrong, backgroundColor: colors.wrongTint }];
+  const paint = { color: colors.wrong, backgroundColor: colors.wrongTint };
+  return letters.map(({ letter, differs }, index) =>
+    differs ? (
+      <Text key={index} testID="marked-letter" style={[style, paint]}>
+        {letter}
+      </Text>
+    ) : (
+      letter
+    ),
+  );
+}
+
+/** The right spelling with the missed letters underlined, then any stray ones struck out. */
+export function RightSpelling({ name, attempted }: { name: string; attempted: string }) {
+  const tried = compareLetters(attempted, name);
   return (
-    <Type kind="title" style={styles.spelling}>
-      {compareLetters(name, attempted).map(({ letter, differs }, index) =>
-        differs ? (
-          <Text key={index} testID="missed-letter" style={missed}>
-            {letter}
-          </Text>
-        ) : (
-          letter
-        ),
+    <View style={styles.pair}>
+      <Type kind="title" style={styles.spelling}>
+        <Marked letters={compareLetters(name, attempted)} style={styles.missed} />
+      </Type>
+      {tried.some(({ differs }) => differs) && (
+        <Type color="secondaryText">
+          {'not '}
+          <Marked letters={tried} style={styles.stray} />
+        </Type>
       )}
-    </Type>
+    </View>
   );
 }
 
@@ -38,4 +52,6 @@ const styles = StyleSheet.create({
   blanks: { letterSpacing: 3.5, lineHeight: 32 },
   spelling: { letterSpacing: 1, fontWeight: '500' },
   missed: { fontWeight: '800', textDecorationLine: 'underline' },
+  stray: { fontWeight: '700', textDecorationLine: 'line-through' },
+  pair: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: gap.xs },
 });

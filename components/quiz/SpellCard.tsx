@@ -5,7 +5,6 @@ import { NO_SUGGESTIONS } from '@/constants/nameInput';
 import { gap } from '@/constants/theme';
 import { featureById } from '@/geo/catalog';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useIsCramped } from '@/hooks/useScreenShape';
 import { blanksFor, spokenLetters } from '@/rules/blanks';
 import { spellFeedback, spokenUpdate, type Feedback } from '@/rules/feedback';
 import { currentItem } from '@/rules/round';
@@ -19,12 +18,17 @@ import { Type } from '../Type';
 import { FeedbackLine } from './FeedbackLine';
 import { Blanks, RightSpelling } from './Letters';
 
-/** The question, the field and the feedback. Typing re-renders this and not the map. */
-export function SpellCard({ round, onNext }: { round: Attempt; onNext: () => void }) {
-  const [typed, setTyped] = useState('');
+interface Props {
+  round: Attempt;
+  typed: string;
+  setTyped: (text: string) => void;
+  onNext: () => void;
+}
+
+/** The question, the field and the feedback. */
+export function SpellCard({ round, typed, setTyped, onNext }: Props) {
   const [notice, setNotice] = useState<Feedback | null>(null);
   const field = useRef<TextInput>(null);
-  const isCramped = useIsCramped();
   const item = currentItem(round);
   const feature = featureById(item.featureId);
   const slots = blanksFor(feature.name, round.level, round.id + feature.id);
@@ -58,7 +62,7 @@ export function SpellCard({ round, onNext }: { round: Attempt; onNext: () => voi
         tabIndex={0}
         keyboardShouldPersistTaps="always"
         style={styles.words}
-        contentContainerStyle={[styles.content, !isCramped && styles.roomy]}
+        contentContainerStyle={styles.content}
       >
         {feedback ? (
           <FeedbackLine feedback={feedback}>
@@ -69,13 +73,7 @@ export function SpellCard({ round, onNext }: { round: Attempt; onNext: () => voi
           </FeedbackLine>
         ) : (
           <>
-            <Type
-              kind="control"
-              role="heading"
-              aria-level={1}
-              testID="prompt"
-              numberOfLines={isCramped ? 1 : undefined}
-            >
+            <Type kind="control" role="heading" aria-level={1} testID="prompt">
               {`${prompt}: `}
               <Type kind="detail" color="secondaryText" style={styles.place}>
                 {feature.description}
@@ -111,9 +109,8 @@ export function SpellCard({ round, onNext }: { round: Attempt; onNext: () => voi
 const styles = StyleSheet.create({
   card: { flexShrink: 1, gap: gap.xxs, paddingHorizontal: gap.s, paddingVertical: gap.xs },
   words: { flexGrow: 0, flexShrink: 1 },
-  content: { justifyContent: 'center' },
-  // As tall as most feedback, so that the map keeps its size from item to item.
-  roomy: { minHeight: 92 },
+  // Room for a two-line question, so that the map keeps its size from item to item.
+  content: { justifyContent: 'center', minHeight: 72 },
   place: { fontWeight: '400' },
   entry: { flexDirection: 'row', gap: gap.xs, paddingBottom: gap.xxs },
   field: { flex: 1 },

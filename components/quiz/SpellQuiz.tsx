@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { gap } from '@/constants/theme';
 import { featureById } from '@/geo/catalog';
@@ -14,11 +15,13 @@ import { ScoreStrip } from './ScoreStrip';
 import { SpellCard } from './SpellCard';
 
 export function SpellQuiz({ round, scene, onDialog, onNext }: ActivityProps) {
+  // Held here because a rotation builds the card anew.
+  const [typed, setTyped] = useState('');
   const item = currentItem(round);
   const feature = featureById(item.featureId);
   const marks: Mark[] = [{ feature, tone: item.stage === 'solved' ? 'correct' : 'accent' }];
   // A state's name on the map would spell Mount Washington for the learner.
-  const named = quizNames(round.topic, item.stage === 'open' ? [] : marks).filter(
+  const named = quizNames(scene, item.stage === 'open' ? [] : marks).filter(
     (other) => other === feature || !feature.name.includes(other.name),
   );
   return (
@@ -36,7 +39,7 @@ export function SpellQuiz({ round, scene, onDialog, onNext }: ActivityProps) {
           <IconButton icon="close" label="Quit" onPress={() => onDialog('quit')} />
         </Panel>
       }
-      bottom={<SpellCard round={round} onNext={onNext} />}
+      bottom={<SpellCard {...{ round, typed, setTyped, onNext }} />}
     />
   );
 }

@@ -1,6 +1,6 @@
 import { expect } from './test';
 
-const startingWith = (words) => new RegExp(`^${words.replace(/[.*+?()]/g, '\\$&')}`);
+const startingWith = (words) => new RegExp(`^${words.replace(/[.*+?()]/g, '\\$&')}(?![a-z])`);
 
 export const button = (page, words) => page.getByRole('button', { name: startingWith(words) });
 export const radio = (page, words) => page.getByRole('radio', { name: startingWith(words) });

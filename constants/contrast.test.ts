@@ -1,0 +1,51 @@
+import { darkColors, lightColors } from './colors';
+import { darkMap, lightMap } from './mapColors';
+import { TONES } from './tones';
+
+function luminance(hex) {
+  const [r, g, b] = hex.match(/\w\w/g).map((pair) => {
+    const value = parseInt(pair, 16) / 255;
+    return value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4;
+  });
+  return 0.2126 * r + 0.7152 * g + 0.0722 * b;
+}
+
+function pairsUnder(least, inks, grounds) {
+  return inks.flatMap((ink) =>
+    grounds.flatMap((ground) => {
+      const [dark, light] = [luminance(ink), luminance(ground)].sort((a, b) => a - b);
+      const ratio = (light + 0.05) / (dark + 0.05);
+      return ratio < least ? `${ink} on ${ground}: ${ratio.toFixed(2)}` : [];
+    }),
+  );
+}
+
+describe.each([
+  ['light', lightColors, lightMap],
+  ['dark', darkColors, darkMap],
+])('the %s appearance', (_name, ui, map) => {
+  const land = [map.land, map.slot, ...map.states, ...map.terrain];
+  const markInks = Object.values(map.marks).map(({ ink }) => ink);
+
+  test('text has 4.5:1', () => {
+    const inks = [ui.text, ui.secondaryText, ui.accentText, ui.correct, ui.wrong, ui.hinted];
+    expect([
+      ...pairsUnder(4.5, inks, [ui.page, ui.card]),
+      ...pairsUnder(4.5, [ui.onFill], [ui.accentText, ui.wrong, ui.correct]),
+      ...Object.values(TONES).flatMap(({ ink, fill }) =>
+        pairsUnder(4.5, [ui[ink], ui.text], [ui[fill]]),
+      ),
+      ...pairsUnder(4.5, [map.label, map.stateLabel, map.waterLabel], [map.halo]),
+    ]).toEqual([]);
+  });
+
+  test('markers and outlines have 3:1', () => {
+    const inks = [map.border, map.marker, map.waterEdge, ...map.ranges, ...markInks];
+    expect([
+      ...pairsUnder(3, inks, [...land, map.sea, map.neighbor]),
+      ...pairsUnder(3, [map.halo], markInks),
+      ...pairsUnder(3, [map.frame], [map.sea, map.neighbor]),
+      ...pairsUnder(3, [ui.outline, ui.accent], [ui.page, ui.card]),
+    ]).toEqual([]);
+  });
+});

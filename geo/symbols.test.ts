@@ -1,0 +1,49 @@
+import fc from 'fast-check';
+import { between, forAll } from '../testing/property';
+import { atlas, FIND_STAGES } from '../testing/scopes';
+import { boundsAround, overlaps } from './bounds';
+import { frame } from './camera';
+import { featureById, FEATURES, featuresOfKind } from './catalog';
+import { COUNTRY } from './framing';
+import { namesFor, symbolsFor } from './symbols';
+
+const [phone] = FIND_STAGES;
+const labelsAt = (features, camera, stage, marks = [], textScale = 1) =>
+  namesFor(atlas, features, symbolsFor(atlas, features, marks, camera), {
+    camera,
+    stage,
+    textScale,
+  });
+
+test('labels never overlap, at any place, zoom or text size', () => {
+  const view = [fc.constantFrom(...FEATURES), between(10, 600), between(1, 1.5)];
+  forAll(fc.constantFrom(...FIND_STAGES), ...view, (stage, feature, reach, textScale) => {
+    const camera = frame(boundsAround(feature.labelPoint, reach), stage);
+    const labels = labelsAt(FEATURES, camera, stage, [{ feature, tone: 'accent' }], textScale);
+    const clashes = labels.filter((a) => labels.some((b) => a !== b && overlaps(a.box, b.box)));
+    expect(clashes).toEqual([]);
+  });
+});
+
+test('every peak gets its label with enough zoom, and at once when it is selected', () => {
+  const peaks = featuresOfKind('peak');
+  for (const peak of peaks) {
+    const close = labelsAt(peaks, frame(boundsAround(peak.labelPoint, 15), phone), phone);
+    expect(close.map(({ text }) => text)).toContain(peak.name);
+    const selectedFirst = [peak, ...peaks.filter((other) => other !== peak)];
+    const far = labelsAt(selectedFirst, frame(COUNTRY, phone), phone, [
+      { feature: peak, tone: 'accent' },
+    ]);
+    expect(far[0].text).toBe(peak.name);
+  }
+});
+
+test('a lit river has its mouth marked, and a speck of a lake has a marker', () => {
+  const camera = frame(COUNTRY, phone);
+  const lakes = ['lake-lake-tahoe', 'lake-lake-superior'].map(featureById);
+  const marks = [{ feature: featureById('river-ohio-river'), tone: 'accent' }];
+  expect(symbolsFor(atlas, lakes, marks, camera).map(({ id }) => id)).toEqual([
+    'lake-lake-tahoe',
+    'river-ohio-river/mouth',
+  ]);
+});
