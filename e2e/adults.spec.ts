@@ -8,6 +8,7 @@ import {
   inDialog,
   openAdults,
   openClassroom,
+  reloadToPicker,
   shown,
   stored,
   visitBackground,
@@ -36,7 +37,7 @@ test('check 7: five wrong PINs lock entry for 30 s, across a reload and a clock 
   await expect(page.getByTestId('pin')).toHaveCount(0);
 
   await page.clock.runFor(10_000);
-  await page.reload();
+  await reloadToPicker(page);
   await button(page, 'Adults').click();
   await expect(page.getByText('Try again in 20 s.')).toBeVisible();
   await page.clock.setSystemTime(start - 3_600_000);

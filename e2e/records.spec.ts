@@ -4,6 +4,7 @@ import {
   field,
   openAdults,
   openClassroom,
+  reloadToPicker,
   shown,
   stored,
 } from './helpers/adults';
@@ -37,7 +38,7 @@ test('a round resumes after a reload, and is abandoned after 30 minutes', async 
   await expectScore(page, 1, 0);
   expect(await askedByName(page, 'island')).toBe(asked);
 
-  await page.reload();
+  await reloadToPicker(page);
   await page.clock.fastForward('31:00');
   await expect(await attemptsOfLearner1(page)).toHaveText([/1 of 8 correct.*Abandoned/s]);
 });

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { checkName, checkTargetAccuracy, checkTitle, withTopic } from './forms';
 
 test.each(['José', 'Jose\u0301', '李明', 'O’Brien', '<b>Sam</b>', 'مريم', 'Mary  Ann', '🦊'])(

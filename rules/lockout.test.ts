@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { afterWrongPin, lockoutAt, NO_LOCKOUT } from './lockout';
 
 test('the fifth wrong entry locks for 30 s', () => {

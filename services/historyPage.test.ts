@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { packPage, unpackPage } from './historyPage';
 
 const attempt = fc.record({

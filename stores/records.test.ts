@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { openCount } from '@/rules/assignments';
 import { checkName, checkTitle } from '@/rules/forms';
 import { missedPlan, wholePlan } from '@/rules/plans';
@@ -278,9 +279,7 @@ describe('the PIN', () => {
     const { app, disk } = await withSam();
     await app.setPin('0482');
     const { pinHash, pinSalt } = app.useSettingsStore.getState();
-    expect(pinHash).toBe(
-      require('node:crypto').createHash('sha256').update(`${pinSalt}0482`).digest('hex'),
-    );
+    expect(pinHash).toBe(createHash('sha256').update(`${pinSalt}0482`).digest('hex'));
     await app.setPin('0482');
     await app.settle();
     expect(app.useSettingsStore.getState().pinHash).not.toBe(pinHash);

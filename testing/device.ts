@@ -52,8 +52,8 @@ export async function launchOn(disk) {
   jest.doMock('@react-native-async-storage/async-storage', () => disk);
   jest.doMock('@react-navigation/native', () => ({}));
   jest.doMock('@/modules/schoolwork', () => ({ schoolwork: null }));
-  const app = { ...require('@/services/storage') };
-  for (const name of MODULES) Object.assign(app, require(`../stores/${name}`));
+  const app = { ...jest.requireActual('@/services/storage') };
+  for (const name of MODULES) Object.assign(app, jest.requireActual(`../stores/${name}`));
 
   /** Waits for all that storage has to do. */
   app.settle = () => new Promise((resolve) => setImmediate(resolve));
