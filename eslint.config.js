@@ -25,6 +25,8 @@ module.exports = defineConfig([
   expoConfig,
   { files: ['*.js', 'plugins/**', 'testing/**'], languageOptions: { globals: globals.node } },
   { files: TESTS, languageOptions: { globals: globals.jest } },
+  // The baseline's packages are installed only when the benchmark runs.
+  { files: ['bench/baseline/**'], rules: { 'import/no-unresolved': 'off' } },
   {
     files: [...APP_SOURCE, 'index.ts'],
     ignores: TESTS,

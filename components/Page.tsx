@@ -79,6 +79,7 @@ const styles = StyleSheet.create({
     ...column,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     justifyContent: 'flex-end',
     alignItems: 'center',
     gap: gap.xs,

@@ -28,7 +28,10 @@ export const textStyles = {
   tag: { fontSize: 13, lineHeight: 18, fontWeight: '600' },
 } as const satisfies Record<string, TextStyle>;
 
-export const floating = { boxShadow: '0 2px 8px rgba(0, 0, 0, 0.12)' } as const;
+/** The ring gives an edge in the dark appearance, where a shadow cannot. */
+export const floating = {
+  boxShadow: '0 0 0 1px rgba(140, 148, 158, 0.28), 0 2px 8px rgba(0, 0, 0, 0.1)',
+} as const;
 
 /** SVG text on the web would otherwise be set in a serif. */
 export const MAP_FONT = Platform.select({

@@ -23,7 +23,7 @@ async function tour(page, look) {
   await button(page, 'Close').tap();
   await button(page, 'List').tap();
   await look('Explore’s list');
-  await page.getByTestId('named-row').filter({ hasText: 'Backbone Mountain' }).tap();
+  await page.getByTestId('named-row').filter({ hasText: 'Black Elk Peak' }).tap();
   await look('Name card');
   await button(page, 'Back').tap();
 

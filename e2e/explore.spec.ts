@@ -56,8 +56,10 @@ test.describe('Explore', () => {
 
   test('the filters narrow the peaks to a region and a set', async ({ page }) => {
     await layer(page, 'States').tap();
-    await expect(page.getByTestId('spot')).toHaveCount(85);
+    await expect(page.getByTestId('spot')).toHaveCount(20);
     await button(page, 'Filter').tap();
+    await radio(page, 'Every peak').tap();
+    await expect(page.getByTestId('spot')).toHaveCount(85);
     await radio(page, 'Northeast').tap();
     await radio(page, 'Famous').tap();
     await button(page, 'Close').tap();

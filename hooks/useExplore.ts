@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { featuresOfKind } from '@/geo/catalog';
 import { exploreScene, type ExploreFilter } from '@/rules/explore';
+import { defaultPeakSet } from '@/rules/scope';
 import type { TopicId } from '@/types/activity';
 import type { Feature } from '@/types/geography';
 import type { Framing } from '@/types/map';
@@ -8,7 +9,7 @@ import type { Framing } from '@/types/map';
 const FIRST_FILTER: ExploreFilter = {
   layers: ['states', 'peaks'],
   region: 'all',
-  peakSet: 'every',
+  peakSet: defaultPeakSet('all'),
 };
 
 /** What Explore shows, what is selected, and where each change sends the camera. */

@@ -1,3 +1,4 @@
+import { TOPIC_IDS } from '@/constants/activities';
 import { featuresOfKind } from '@/geo/catalog';
 import { groundFor } from '@/geo/scene';
 import type { PeakSetId, TopicId } from '@/types/activity';
@@ -6,16 +7,6 @@ import type { Scene } from '@/types/map';
 import { byHeight } from './facts';
 import { featuresInScope } from './scope';
 
-export const LAYERS = [
-  'states',
-  'capitals',
-  'rivers',
-  'lakes',
-  'peaks',
-  'ranges',
-  'islands',
-] as const;
-
 export interface ExploreFilter {
   layers: readonly TopicId[];
   region: RegionId;
@@ -23,7 +14,7 @@ export interface ExploreFilter {
 }
 
 export function exploreScene({ layers, region, peakSet }: ExploreFilter): Scene {
-  const features = LAYERS.filter((topic) => layers.includes(topic)).flatMap((topic) =>
+  const features = TOPIC_IDS.filter((topic) => layers.includes(topic)).flatMap((topic) =>
     // Hawaii is a place as much as a layer, so the region filter does not empty it.
     topic === 'islands'
       ? featuresOfKind('island')

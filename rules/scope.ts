@@ -18,9 +18,12 @@ export function featuresInScope({ topic, region, peakSet }: Scope): Feature[] {
   );
 }
 
+export function defaultPeakSet(region: RegionId): PeakSetId {
+  return region === 'all' ? 'famous' : 'every';
+}
+
 export function defaultScope(topic: TopicId, region: RegionId): Scope {
-  if (topic !== 'peaks') return { topic, region, peakSet: null };
-  return { topic, region, peakSet: region === 'all' ? 'famous' : 'every' };
+  return { topic, region, peakSet: topic === 'peaks' ? defaultPeakSet(region) : null };
 }
 
 export function countOf(count: number, topic: TopicId): string {

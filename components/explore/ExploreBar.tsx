@@ -1,8 +1,8 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { REGION_LABELS, TOPICS } from '@/constants/activities';
+import { REGION_LABELS, TOPIC_IDS, TOPICS } from '@/constants/activities';
 import { gap } from '@/constants/theme';
 import { useScreenShape } from '@/hooks/useScreenShape';
-import { LAYERS, type ExploreFilter } from '@/rules/explore';
+import type { ExploreFilter } from '@/rules/explore';
 import type { TopicId } from '@/types/activity';
 import { Button } from '../Button';
 import { Chip } from '../Chip';
@@ -41,7 +41,7 @@ export function ExploreBar({ filter, onToggle, onOpen, onBack }: Props) {
         style={styles.scroller}
         contentContainerStyle={[styles.chips, isWide && styles.chipsBeside]}
       >
-        {LAYERS.map((layer) => (
+        {TOPIC_IDS.map((layer) => (
           <Chip
             key={layer}
             role="checkbox"

@@ -1,5 +1,6 @@
 import { PEAK_SET_IDS, PEAK_SET_LABELS, REGION_IDS, REGION_LABELS } from '@/constants/activities';
 import type { ExploreFilter } from '@/rules/explore';
+import { defaultPeakSet } from '@/rules/scope';
 import { Button } from '../Button';
 import { ChipChoice } from '../ChipChoice';
 import { Dialog } from '../Dialog';
@@ -18,7 +19,7 @@ export function FilterDialog({ filter, onChange, onClose }: Props) {
         options={REGION_IDS}
         labelOf={(id) => REGION_LABELS[id]}
         value={filter.region}
-        onChange={(region) => onChange({ ...filter, region })}
+        onChange={(region) => onChange({ ...filter, region, peakSet: defaultPeakSet(region) })}
       />
       <ChipChoice
         title="Peaks"

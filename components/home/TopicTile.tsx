@@ -7,7 +7,6 @@ import { sceneFor } from '@/geo/scene';
 import { sketchBounds } from '@/geo/sketches';
 import { countOf, featuresInScope } from '@/rules/scope';
 import type { TopicId } from '@/types/activity';
-import { listInWords } from '@/utils/words';
 import { useCardStyle } from '../Card';
 import { Icon } from '../Icon';
 import { Sketch } from '../map/Sketch';
@@ -31,7 +30,7 @@ export function TopicTile({ topic, onPress }: { topic: TopicId; onPress: () => v
   const { label, activityTypes } = TOPICS[topic];
   const scope = { topic, region: 'all', peakSet: null } as const;
   const features = featuresInScope(scope);
-  const detail = `${countOf(features.length, topic)} to ${listInWords(activityTypes)}`;
+  const detail = `${countOf(features.length, topic)} · ${activityTypes.join(', ')}`;
   const [id, reach] = PICTURED[topic];
   const pictured = featureById(id);
   const bounds = reach ? boundsAround(pictured.labelPoint, reach) : sketchBounds(pictured);
