@@ -1,4 +1,4 @@
-import { button, expectResults, expectScore, openApp, radio, startRound } from './helpers/app';
+import { expectResults, expectScore, openApp, radio, startRound } from './helpers/app';
 import { featureNamed, slide } from './helpers/map';
 import { answerFromList, askedByName, dragPiece, playFind } from './helpers/play';
 import { expect, test } from './helpers/test';

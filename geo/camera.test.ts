@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { between, forAll } from '../testing/property';
 import { atlas, FIND_STAGES, PLAYABLE_SCOPES } from '../testing/scopes';
 import { featuresInScope } from '../rules/scope';

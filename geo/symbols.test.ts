@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { between, forAll } from '../testing/property';
 import { atlas, FIND_STAGES } from '../testing/scopes';
 import { boundsAround, overlaps } from './bounds';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { ACTIVITY_TYPES } from '../constants/activities';
 import { featureById } from '../geo/catalog';
 import { playItem } from '../testing/finger';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { LEVELS } from '../constants/activities';
 import { FEATURES } from '../geo/catalog';
 import { forAll } from '../testing/property';

@@ -3,7 +3,6 @@ import { openAtlas, type Atlas } from '@/geo/atlas';
 
 function readAtlas(): Atlas | null {
   try {
-    // eslint-disable-next-line @typescript-eslint/no-require-imports -- an import could not be caught
     return openAtlas(require('@/assets/map/geometry.json'));
   } catch {
     return null;
