@@ -1,17 +1,27 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
-import { View } from 'react-native';
+import { useColorScheme, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Later } from '@/components/Later';
 import { StorageNotice } from '@/components/StorageNotice';
 import { Toasts } from '@/components/Toasts';
-import { useColors } from '@/hooks/useColors';
+import { IsDarkContext, useColors } from '@/hooks/useColors';
 import { openRecords } from '@/stores/launch';
 import { Navigator } from './Navigator';
+import { WarmUp } from './WarmUp';
 
 void SplashScreen.preventAutoHideAsync();
 
 export function App() {
+  return (
+    <IsDarkContext value={useColorScheme() === 'dark'}>
+      <Shell />
+    </IsDarkContext>
+  );
+}
+
+function Shell() {
   const backgroundColor = useColors().page;
   const [isOpen, setIsOpen] = useState(false);
   useEffect(() => {
@@ -24,11 +34,16 @@ export function App() {
   return (
     <SafeAreaProvider style={{ backgroundColor }}>
       <StatusBar style="auto" />
-      <View role="main" style={{ flex: 1 }}>
-        {isOpen && <Navigator />}
-        <StorageNotice />
-        <Toasts />
-      </View>
+      {isOpen && (
+        <View role="main" style={{ flex: 1 }}>
+          <Navigator />
+          <Later>
+            <StorageNotice />
+            <Toasts />
+            <WarmUp />
+          </Later>
+        </View>
+      )}
     </SafeAreaProvider>
   );
 }

@@ -35,7 +35,7 @@ export function SetupScreen({ navigation, route }: ScreenProps<'Setup'>) {
 
   const start = async () => {
     const activity = { ...scope, activityType };
-    const lastSeen = isQuick && (await loadLastSeen(activityType));
+    const lastSeen = isQuick && (await loadLastSeen(activity));
     startRound(
       lastSeen ? quickPlan(activity, level, lastSeen, Math.random) : wholePlan(activity, { level }),
     );

@@ -46,6 +46,7 @@ export function FeatureRows({ features, selected, onSelect, emptyLine }: Props) 
   return (
     <FlatList
       data={features}
+      initialNumToRender={7}
       tabIndex={0}
       style={styles.list}
       keyboardShouldPersistTaps="handled"

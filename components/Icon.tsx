@@ -1,5 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { View } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
+import { create } from 'zustand';
 import type { ColorName } from '@/constants/colors';
 import { useColors } from '@/hooks/useColors';
 
@@ -11,12 +12,30 @@ interface Props {
   color?: ColorName;
 }
 
+// The library's own component asks for the font once for every icon, and nests three deep.
+const useFont = create<{ isLoaded: boolean }>((set) => {
+  void Ionicons.loadFont().then(() => set({ isLoaded: true }));
+  return { isLoaded: false };
+});
+
 /** Decoration only: the words beside an icon carry its meaning. */
 export function Icon({ name, size = 20, color = 'secondaryText' }: Props) {
-  const colors = useColors();
+  const ink = useColors()[color];
+  const { isLoaded } = useFont();
+  const square = { width: size, height: size, fontSize: size, lineHeight: size };
   return (
-    <View aria-hidden testID={`icon-${name}`} style={{ width: size, height: size }}>
-      <Ionicons name={name} size={size} color={colors[color]} style={{ lineHeight: size }} />
-    </View>
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      testID={`icon-${name}`}
+      style={[styles.icon, isLoaded && styles.glyph, square, { color: ink }]}
+    >
+      {isLoaded && String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+    </Text>
   );
 }
+
+const styles = StyleSheet.create({
+  icon: { flexShrink: 0, userSelect: 'none' },
+  glyph: { fontFamily: Ionicons.getFontFamily() },
+});

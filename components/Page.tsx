@@ -69,7 +69,7 @@ export function Page({ title, onBack, leading, actions, footer, scrolls = true, 
 
 const column = { width: '100%', maxWidth: PAGE_WIDTH, alignSelf: 'center' } as const;
 
-export const pageColumn = { ...column, padding: gap.m };
+export const { pageColumn } = StyleSheet.create({ pageColumn: { ...column, padding: gap.m } });
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },

@@ -1,4 +1,4 @@
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 import type { ColorName } from '@/constants/colors';
 import { textStyles } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
@@ -9,17 +9,26 @@ interface Props extends TextProps {
   centered?: boolean;
 }
 
-const base = { flexShrink: 1, minWidth: 0 };
-const center = { textAlign: 'center' } as const;
-
 /** All text in the app. It follows the system text size up to 200%, and wraps to fit. */
 export function Type({ kind = 'body', color = 'text', centered, style, ...rest }: Props) {
   const colors = useColors();
   return (
     <Text
       maxFontSizeMultiplier={2}
-      style={[base, textStyles[kind], { color: colors[color] }, centered && center, style]}
+      style={[
+        styles.base,
+        styles[kind],
+        { color: colors[color] },
+        centered && styles.centered,
+        style,
+      ]}
       {...rest}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  ...textStyles,
+  base: { flexShrink: 1, minWidth: 0 },
+  centered: { textAlign: 'center' },
+});

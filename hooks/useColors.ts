@@ -1,8 +1,11 @@
-import { useColorScheme } from 'react-native';
+import { createContext, useContext } from 'react';
 import { darkColors, lightColors, type Colors } from '@/constants/colors';
 
+/** One subscription at the root, in place of one for every word and icon. */
+export const IsDarkContext = createContext(false);
+
 export function useIsDark(): boolean {
-  return useColorScheme() === 'dark';
+  return useContext(IsDarkContext);
 }
 
 export function useColors(): Colors {

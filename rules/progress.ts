@@ -1,4 +1,4 @@
-import type { ActivityType, Attempt } from '@/types/activity';
+import type { Activity, Attempt } from '@/types/activity';
 import type { Assignment, PastAttempt, Progress, Targets } from '@/types/records';
 import { assignedTo, settleTarget, type Assigned } from './assignments';
 import type { LastSeen } from './plans';
@@ -79,11 +79,15 @@ export function withEnd(
   return { ...ended, targets, topics: { ...progress.topics, [attempt.topic]: sums } };
 }
 
-/** Takes attempts newest first. */
-export function lastSeenIn(attempts: readonly PastAttempt[], activityType: ActivityType): LastSeen {
-  const lastSeen = new Map<string, { at: number; missed: boolean }>();
+/** Adds what earlier attempts, newest first, tell of the features that are not yet `known`. */
+export function withEarlier(
+  known: LastSeen,
+  attempts: readonly PastAttempt[],
+  { activityType, topic }: Activity,
+): LastSeen {
+  const lastSeen = new Map(known);
   for (const attempt of attempts) {
-    if (attempt.activityType !== activityType) continue;
+    if (attempt.activityType !== activityType || attempt.topic !== topic) continue;
     for (const item of attempt.items) {
       if (!item.result || lastSeen.has(item.featureId)) continue;
       lastSeen.set(item.featureId, { at: attempt.endedAt, missed: isMissed(item) });

@@ -1,8 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { LastSeen } from '@/rules/plans';
-import { lastSeenIn, pastAttemptOf, withStart } from '@/rules/progress';
-import type { ActivityType, Attempt } from '@/types/activity';
-import { loadHistory } from './history';
+import { pastAttemptOf, withEarlier, withStart } from '@/rules/progress';
+import { featuresInScope } from '@/rules/scope';
+import type { Activity, Attempt } from '@/types/activity';
+import { historyBatches } from './history';
 import {
   closeAttempt,
   setProgress,
@@ -52,11 +53,17 @@ export function useResumableAttempt(): Attempt | null {
   );
 }
 
-export async function loadLastSeen(activityType: ActivityType): Promise<LastSeen> {
+/** Reads back only until every feature of the activity has turned up. */
+export async function loadLastSeen(activity: Activity): Promise<LastSeen> {
   const { learnerId, guestAttempts } = useSessionStore.getState();
   const progress = learnerId ? useProgressStore.getState()[learnerId] : undefined;
-  if (!learnerId || !progress) return lastSeenIn(guestAttempts, activityType);
+  if (!learnerId || !progress) return withEarlier(new Map(), guestAttempts, activity);
   const unfinished = useUnfinishedRounds.getState()[learnerId];
-  const history = await loadHistory(learnerId, progress);
-  return lastSeenIn(unfinished ? [pastAttemptOf(unfinished), ...history] : history, activityType);
+  const features = featuresInScope(activity);
+  let lastSeen = withEarlier(new Map(), unfinished ? [pastAttemptOf(unfinished)] : [], activity);
+  for await (const batch of historyBatches(learnerId, progress)) {
+    lastSeen = withEarlier(lastSeen, batch, activity);
+    if (features.every(({ id }) => lastSeen.has(id))) break;
+  }
+  return lastSeen;
 }

@@ -84,7 +84,7 @@ describe('attempts', () => {
     const app = await launchOn(disk);
     app.play({ wrong: 3 });
     await app.settle();
-    expect([...(await app.loadLastSeen('find')).values()].filter((it) => it.missed)).toHaveLength(
+    expect([...(await app.loadLastSeen(RIVERS)).values()].filter((it) => it.missed)).toHaveLength(
       3,
     );
     expect(disk.values.size).toBe(0);
@@ -122,9 +122,9 @@ describe('attempts', () => {
     app.play({ wrong: 20 });
     const { items } = app.play({ count: 2 });
     const again = await restart();
-    const known = [...(await again.loadLastSeen('find'))].filter(([, { missed }]) => !missed);
+    const known = [...(await again.loadLastSeen(RIVERS))].filter(([, { missed }]) => !missed);
     expect(known.map(([id]) => id)).toEqual([items[0].featureId, items[1].featureId]);
-    expect((await again.loadLastSeen('spell')).size).toBe(0);
+    expect((await again.loadLastSeen({ ...RIVERS, activityType: 'spell' })).size).toBe(0);
   });
 
   test('cost one write an answer, and leave progress alone', async () => {
@@ -142,6 +142,18 @@ describe('attempts', () => {
 
 describe('storage', () => {
   const CLASSROOM = classroomStorage(2, 5);
+
+  test('Quick 10 reads history only until every feature has turned up', async () => {
+    const disk = fakeDisk(classroomStorage(1, 350));
+    const app = await launchOn(disk);
+    await app.chooseLearner(app.roster().learners[0].id);
+    const pagesRead = async (activity) => {
+      disk.reads.length = 0;
+      return [(await app.loadLastSeen(activity)).size, disk.reads.length];
+    };
+    expect(await pagesRead(RIVERS)).toEqual([20, 1]);
+    expect(await pagesRead({ ...RIVERS, topic: 'lakes' })).toEqual([0, 4]);
+  });
 
   test('launch reads three values, and the dashboard no history', async () => {
     const disk = fakeDisk(CLASSROOM);

@@ -76,10 +76,5 @@ export interface MapGeometry {
   terrain: PathPair[];
 }
 
-/** `assets/map/sketches.json`: rough paths for small pictures, so Home needs no geometry. */
-export interface MapSketches {
-  /** The outline of all fifty states as one path. */
-  country: string;
-  /** Each state, river, lake, range and island, by id. */
-  shapes: Record<string, { path: string; bounds: Bounds; tint?: number }>;
-}
+/** `assets/map/sketches.json`: a rough path of each shape by id, so Home needs no geometry. */
+export type MapSketches = Record<string, { path: string; bounds: Bounds; tint?: number }>;

@@ -4,7 +4,6 @@ import { gap } from '@/constants/theme';
 import { boundsAround } from '@/geo/bounds';
 import { featureById } from '@/geo/catalog';
 import { sceneFor } from '@/geo/scene';
-import { sketchBounds } from '@/geo/sketches';
 import { countOf, featuresInScope } from '@/rules/scope';
 import type { TopicId } from '@/types/activity';
 import { useCardStyle } from '../Card';
@@ -16,14 +15,14 @@ import { Type } from '../Type';
 const PICTURE = 72;
 
 /** The feature that each tile's picture is centered on, and how far around it is shown. */
-const PICTURED: Record<TopicId, [id: string, reach?: number]> = {
+const PICTURED: Record<TopicId, [id: string, reach: number] | null> = {
   peaks: ['peak-mount-hood', 85],
   states: ['state-tennessee', 95],
   capitals: ['capital-trenton', 55],
   rivers: ['river-ohio-river', 130],
   lakes: ['lake-lake-huron', 125],
   ranges: ['range-wasatch-range', 170],
-  islands: ['state-hawaii'],
+  islands: null,
 };
 
 export function TopicTile({ topic, onPress }: { topic: TopicId; onPress: () => void }) {
@@ -31,9 +30,10 @@ export function TopicTile({ topic, onPress }: { topic: TopicId; onPress: () => v
   const scope = { topic, region: 'all', peakSet: null } as const;
   const features = featuresInScope(scope);
   const detail = `${countOf(features.length, topic)} · ${activityTypes.join(', ')}`;
-  const [id, reach] = PICTURED[topic];
-  const pictured = featureById(id);
-  const bounds = reach ? boundsAround(pictured.labelPoint, reach) : sketchBounds(pictured);
+  const pictured = PICTURED[topic];
+  const bounds = pictured
+    ? boundsAround(featureById(pictured[0]).labelPoint, pictured[1])
+    : undefined;
   return (
     <Touch label={`${label}, ${detail}`} onPress={onPress} style={[useCardStyle(), styles.tile]}>
       <View style={styles.picture}>

@@ -1,6 +1,7 @@
-import { G, Path, Rect } from 'react-native-svg';
+import { memo } from 'react';
+import { G, Path, type PathProps } from 'react-native-svg';
 import type { Atlas } from '@/geo/atlas';
-import { overlaps, sizeOf } from '@/geo/bounds';
+import { overlaps } from '@/geo/bounds';
 import { featuresOfKind } from '@/geo/catalog';
 import { detailAt, ringsWithin } from '@/geo/detail';
 import { HAWAII_ID, inRegion } from '@/geo/framing';
@@ -18,7 +19,11 @@ interface Props {
   rough?: boolean;
 }
 
-const rectOf = (bounds: Bounds) => ({ x: bounds[0], y: bounds[1], ...sizeOf(bounds) });
+const boxPath = ([left, top, right, bottom]: Bounds) =>
+  `M${left} ${top}H${right}V${bottom}H${left}z`;
+
+/** A layer toggle or a placed piece changes few coats, and the rest need not be parsed again. */
+const Coat = memo(Path);
 
 /** Land, water and the scene's shapes. Shapes that share a paint are drawn as one path. */
 export function Ground({ atlas, scene, zoom, view, rough }: Props) {
@@ -36,79 +41,52 @@ export function Ground({ atlas, scene, zoom, view, rough }: Props) {
   const land = joined(states) + (isHawaii ? '' : atlas.districtOfColumbia[detail]);
   const tinted = { states, slots: shown('state'), terrain: [] }[scene.ground];
   const dimmed = joined(states.filter((state) => !inRegion(state, scene.region)));
-  const neighborPaint = {
-    fill: colors.neighbor,
-    stroke: colors.neighborEdge,
-    strokeWidth: line(0.6),
-  };
-  const rivers = joined(shown('river'));
+  const stroke = (color: string, points: number) => ({ stroke: color, strokeWidth: line(points) });
+  const neighborPaint = { fill: colors.neighbor, ...stroke(colors.neighborEdge, 0.6) };
+  const isClose = zoom > 0.7;
+
+  const insets = atlas.insets.map(boxPath).join('');
+  const surroundings: PathProps[] = isHawaii
+    ? []
+    : [
+        { d: ringsWithin(atlas.neighbors[detail], view), ...neighborPaint },
+        { d: insets, fill: colors.sea },
+        { d: atlas.insetNeighbors[detail], ...neighborPaint },
+        { d: insets, fill: 'none', ...stroke(colors.frame, 1) },
+      ];
+  const terrain = scene.ground === 'terrain' ? atlas.terrain : [];
+  const terrainView = isHawaii ? outline(states[0]!).bounds : view;
+  const coats: PathProps[] = [
+    { d: boxPath(view), fill: colors.sea },
+    ...surroundings,
+    { d: land, fill: scene.ground === 'slots' ? colors.slot : colors.land },
+    ...colors.states.map((fill, tint) => ({ d: joined(withTint(tinted, tint)), fill })),
+    ...terrain.map((band, index) => ({
+      d: ringsWithin(band[detail], terrainView),
+      fill: colors.terrain[index],
+    })),
+    { d: joined(shown('island')), fill: colors.states[0] },
+    { d: land, fill: 'none', ...stroke(colors.border, isClose ? 0.9 : 0.6) },
+    {
+      d: dimmed,
+      fill: colors.veil,
+      fillOpacity: 0.8,
+      strokeOpacity: 0.6,
+      ...stroke(colors.veil, 1),
+    },
+    ...colors.ranges.map((ink, tint) => ({
+      d: joined(withTint(shown('range'), tint)),
+      fill: ink,
+      fillOpacity: 0.3,
+      ...stroke(ink, 1.5),
+    })),
+    { d: joined(shown('lake')), fill: colors.water, ...stroke(colors.waterEdge, 1) },
+    { d: joined(shown('river')), fill: 'none', ...stroke(colors.waterEdge, isClose ? 2.4 : 1.8) },
+  ];
 
   return (
     <G fillRule="evenodd" strokeLinejoin="round" strokeLinecap="round">
-      <Rect {...rectOf(view)} fill={colors.sea} />
-      {!isHawaii && (
-        <>
-          <Path d={ringsWithin(atlas.neighbors[detail], view)} {...neighborPaint} />
-          {atlas.insets.map((inset) => (
-            <Rect key={inset[0]} {...rectOf(inset)} fill={colors.sea} />
-          ))}
-          <Path d={atlas.insetNeighbors[detail]} {...neighborPaint} />
-          <G fill="none" stroke={colors.frame} strokeWidth={line(1)}>
-            {atlas.insets.map((inset) => (
-              <Rect key={inset[0]} {...rectOf(inset)} />
-            ))}
-          </G>
-        </>
-      )}
-      <Path d={land} fill={scene.ground === 'slots' ? colors.slot : colors.land} />
-      {colors.states.map((fill, tint) => (
-        <Path key={fill} d={joined(withTint(tinted, tint))} fill={fill} />
-      ))}
-      {scene.ground === 'terrain' &&
-        atlas.terrain.map((band, index) => (
-          <Path
-            key={index}
-            d={ringsWithin(band[detail], isHawaii ? outline(states[0]!).bounds : view)}
-            fill={colors.terrain[index]}
-          />
-        ))}
-      <Path d={joined(shown('island'))} fill={colors.states[0]} />
-      <Path
-        d={land}
-        fill="none"
-        stroke={colors.border}
-        strokeWidth={line(zoom > 0.7 ? 0.9 : 0.6)}
-      />
-      <Path
-        d={dimmed}
-        fill={colors.veil}
-        fillOpacity={0.8}
-        stroke={colors.veil}
-        strokeOpacity={0.6}
-        strokeWidth={line(1)}
-      />
-      {colors.ranges.map((ink, tint) => (
-        <Path
-          key={ink}
-          d={joined(withTint(shown('range'), tint))}
-          fill={ink}
-          fillOpacity={0.3}
-          stroke={ink}
-          strokeWidth={line(1.5)}
-        />
-      ))}
-      <Path
-        d={joined(shown('lake'))}
-        fill={colors.water}
-        stroke={colors.waterEdge}
-        strokeWidth={line(1)}
-      />
-      <Path
-        d={rivers}
-        fill="none"
-        stroke={colors.waterEdge}
-        strokeWidth={line(zoom > 0.7 ? 2.4 : 1.8)}
-      />
+      {coats.map((coat, index) => coat.d !== '' && <Coat key={index} {...coat} />)}
     </G>
   );
 }

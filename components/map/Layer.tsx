@@ -1,15 +1,17 @@
 import type { ReactNode } from 'react';
-import { Platform, View, type ViewStyle } from 'react-native';
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg from 'react-native-svg';
 import { visibleBounds, type Camera, type Stage } from '@/geo/camera';
 
 /** A layer that is moved as a finished picture, by a transform about its top left corner. */
-export const movingLayer = {
-  position: 'absolute',
-  inset: 0,
-  transformOrigin: 'left top',
-  ...Platform.select({ web: { willChange: 'transform' } }),
-} as ViewStyle;
+export const { movingLayer } = StyleSheet.create({
+  movingLayer: {
+    position: 'absolute',
+    inset: 0,
+    transformOrigin: 'left top',
+    ...Platform.select({ web: { willChange: 'transform' } }),
+  } as ViewStyle,
+});
 
 interface Props {
   camera: Camera;

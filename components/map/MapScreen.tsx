@@ -3,7 +3,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { gap } from '@/constants/theme';
-import { useColors } from '@/hooks/useColors';
+import { useMapColors } from '@/hooks/useMapColors';
 import { useStage } from '@/hooks/useStage';
 import { reloadAtlas, useAtlasStore } from '@/stores/atlasStore';
 import { Button } from '../Button';
@@ -11,7 +11,8 @@ import { EmptyNote } from '../EmptyNote';
 import { MapView, type MapContent } from './MapView';
 
 interface Props {
-  map: MapContent;
+  /** Null while the bars are to be painted without it. */
+  map: MapContent | null;
   header?: ReactNode;
   /** A panel at the left, between header and footer. */
   aside?: ReactNode;
@@ -22,18 +23,18 @@ interface Props {
 
 /** A full-bleed map under floating bars. The map frames things in the part that they leave clear. */
 export function MapScreen({ map, header, aside, footer, children }: Props) {
-  const colors = useColors();
+  const backgroundColor = useMapColors().sea;
   const safe = useSafeAreaInsets();
   const atlas = useAtlasStore((state) => state.atlas);
   const { stage, wholeRef, clearRef, measure } = useStage();
   const sides = { marginLeft: safe.left, marginRight: safe.right };
 
   return (
-    <GestureHandlerRootView style={[styles.fill, { backgroundColor: colors.page }]}>
+    <GestureHandlerRootView style={[styles.fill, { backgroundColor }]}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View ref={wholeRef} onLayout={measure} style={styles.whole}>
           <View style={[styles.over, sides, { paddingTop: safe.top + gap.xs }]}>{header}</View>
-          {atlas && stage && <MapView {...map} atlas={atlas} stage={stage} />}
+          {atlas && stage && map && <MapView {...map} atlas={atlas} stage={stage} />}
           <View style={[styles.over, styles.middle, sides]}>
             {aside && <View style={styles.aside}>{aside}</View>}
             <View ref={clearRef} testID="clear-area" onLayout={measure} style={styles.clear}>

@@ -6,9 +6,9 @@ import { limitsFor, toScreen, zoomed, type Camera, type Stage } from '@/geo/came
 import { cameraFor, regionCamera, worldOf } from '@/geo/framing';
 import type { MapTap } from '@/geo/pick';
 import { useMapCamera, type MapHandle } from '@/hooks/useMapCamera';
-import { useMapColors } from '@/hooks/useMapColors';
 import type { Feature, Point } from '@/types/geography';
 import type { Framing, Mark, Scene } from '@/types/map';
+import { Later } from '../Later';
 import { Picture } from './Picture';
 import { Spots } from './Spots';
 import { TouchSurface } from './TouchSurface';
@@ -39,8 +39,7 @@ export interface MapContent {
 /** The one map of every screen. */
 export function MapView(props: MapContent & { atlas: Atlas; stage: Stage }) {
   const { atlas, stage, scene, marks = NONE, named = NONE, framing = REGION, occasion } = props;
-  const { onTap, spots = scene.features, spotLabel = nameOf, onChoose, handle } = props;
-  const colors = useMapColors();
+  const { onTap, spots, spotLabel = nameOf, onChoose, handle } = props;
   const limits = limitsFor(worldOf(atlas, scene), stage);
   const home = regionCamera(atlas, scene, stage);
   const {
@@ -79,14 +78,18 @@ export function MapView(props: MapContent & { atlas: Atlas; stage: Stage }) {
   };
 
   return (
-    <View
-      testID="map"
-      aria-busy={isFlying}
-      style={[StyleSheet.absoluteFill, { backgroundColor: colors.sea }]}
-    >
+    <View testID="map" aria-busy={isFlying} style={StyleSheet.absoluteFill}>
       <Picture {...{ atlas, scene, marks, named, stage, limits, camera }} live={rig.live} />
       <TouchSurface rig={rig} limits={limits} onTap={tapAt} />
-      {onChoose && <Spots features={spots} labelOf={spotLabel} {...{ onChoose, camera, stage }} />}
+      <Later>
+        {onChoose && (
+          <Spots
+            features={spots ?? scene.features}
+            labelOf={spotLabel}
+            {...{ onChoose, camera, stage }}
+          />
+        )}
+      </Later>
       {stage.controls && (
         <ZoomButtons place={stage.controls} onZoom={zoomBy} onFit={() => rig.flyTo(home)} />
       )}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { corner, gap } from '@/constants/theme';
 import { useScreenShape } from '@/hooks/useScreenShape';
@@ -6,8 +6,10 @@ import { MapScreen } from './MapScreen';
 import type { MapContent } from './MapView';
 import { Panel } from './Panel';
 
-/** A map that stays in view beside or above a tall panel. */
-export function MapWithList({ map, children }: { map: MapContent; children: ReactNode }) {
+/** A map that stays in view beside or above a tall panel. The panel is painted first. */
+export function MapWithList(props: { map: MapContent; children: ReactNode }) {
+  const { children } = props;
+  const map = useDeferredValue(props.map, null);
   const { height } = useWindowDimensions();
   if (useScreenShape().isWide) {
     return (

@@ -1,4 +1,3 @@
-import { useDeferredValue } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import type { Atlas } from '@/geo/atlas';
@@ -8,6 +7,7 @@ import { namesFor, symbolsFor } from '@/geo/symbols';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 import type { Feature } from '@/types/geography';
 import type { Mark, Scene } from '@/types/map';
+import { Later } from '../Later';
 import { Ground } from './Ground';
 import { Highlights } from './Highlights';
 import { Layer, movingLayer } from './Layer';
@@ -50,26 +50,30 @@ function Backdrop({
 /** The drawn map. A gesture only transforms it; it is drawn anew when the camera rests. */
 export function Picture({ atlas, scene, marks, named, stage, limits, camera, live }: Props) {
   const textScale = Math.min(useWindowDimensions().fontScale, LARGEST_TEXT_SCALE);
-  const hasBackdrop = useDeferredValue(true, false);
   const following = useAnimatedStyle(() => {
     const { x, y, k } = live.get();
     return { transform: [{ translateX: x }, { translateY: y }, { scale: k }] };
   });
   const isStill = useReducedMotion();
   const lit = marks.find(({ tone }) => tone === 'accent')?.feature;
+  const hasShapes = scene.features.some(({ id }) => atlas.outlines[id]);
   const symbols = symbolsFor(atlas, scene.features, marks, camera);
   const labels = namesFor(atlas, named, symbols, { camera, stage, textScale });
 
   return (
     <View aria-hidden style={styles.picture}>
       <Animated.View style={[movingLayer, following]}>
-        {hasBackdrop && <Backdrop atlas={atlas} scene={scene} stage={stage} limits={limits} />}
+        <Later>
+          <Backdrop atlas={atlas} scene={scene} stage={stage} limits={limits} />
+        </Later>
         <Layer camera={camera} stage={stage} testID="ground">
           <Ground atlas={atlas} scene={scene} zoom={camera.k} view={visibleBounds(camera, stage)} />
         </Layer>
-        <Layer camera={camera} stage={stage}>
-          <Highlights atlas={atlas} marks={marks} zoom={camera.k} />
-        </Layer>
+        {hasShapes && (
+          <Layer camera={camera} stage={stage}>
+            <Highlights atlas={atlas} marks={marks} zoom={camera.k} />
+          </Layer>
+        )}
         <Layer camera={camera} stage={stage} inPoints>
           <Symbols symbols={symbols} />
           <Names labels={labels} />

@@ -1,10 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { gap, PAGE_WIDTH } from '@/constants/theme';
-import { grown, sizeOf, unionOf } from '@/geo/bounds';
-import { featuresOfKind } from '@/geo/catalog';
-import { inRegion } from '@/geo/framing';
-import { sketchOf } from '@/geo/sketches';
 import type { Scene } from '@/types/map';
 import { Sketch } from './Sketch';
 
@@ -13,9 +9,6 @@ export function ScenePicture({ scene }: { scene: Scene }) {
   const window = useWindowDimensions();
   const safe = useSafeAreaInsets();
   const width = Math.min(window.width - safe.left - safe.right, PAGE_WIDTH) - 2 * gap.m - 2;
-  const states = featuresOfKind('state').filter((state) => inRegion(state, scene.region));
-  const region = unionOf(states.map(({ id }) => sketchOf(id)!.bounds));
-  const bounds = grown(region, sizeOf(region).height * 0.05);
   const height = Math.round(Math.min(width * 0.52, window.height * 0.24));
-  return <Sketch {...{ scene, bounds, width, height }} />;
+  return <Sketch {...{ scene, width, height }} />;
 }

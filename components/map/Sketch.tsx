@@ -4,15 +4,17 @@ import { holds, overlaps } from '@/geo/bounds';
 import { fitInto, toScreen, visibleBounds } from '@/geo/camera';
 import { featuresOfKind } from '@/geo/catalog';
 import { HAWAII_ID, inRegion } from '@/geo/framing';
-import { sketchOf } from '@/geo/sketches';
+import { regionSketchBounds, sketchOf } from '@/geo/sketches';
 import { useMapColors } from '@/hooks/useMapColors';
 import type { Bounds, Feature, FeatureKind } from '@/types/geography';
 import type { Scene } from '@/types/map';
+import { Later } from '../Later';
 import { markerPath } from './markerPaths';
 
 interface Props {
   scene: Scene;
-  bounds: Bounds;
+  /** By default, the scene's region. */
+  bounds?: Bounds;
   width: number;
   height: number;
   /** Drawn in the accent color. */
@@ -22,9 +24,20 @@ interface Props {
 const joined = (all: readonly Feature[]) => all.map(({ id }) => sketchOf(id)?.path ?? '').join('');
 
 /** A small still picture of the map, from rough shapes that load without the geometry. */
-export function Sketch({ scene, bounds, width, height, lit }: Props) {
+export function Sketch(props: Props) {
+  const { width, height } = props;
+  return (
+    <View aria-hidden style={{ width, height, backgroundColor: useMapColors().sea }}>
+      <Later>
+        <Drawing {...props} />
+      </Later>
+    </View>
+  );
+}
+
+function Drawing({ scene, bounds, width, height, lit }: Props) {
   const colors = useMapColors();
-  const camera = fitInto(bounds, [0, 0, width, height]);
+  const camera = fitInto(bounds ?? regionSketchBounds(scene.region), [0, 0, width, height]);
   const view = visibleBounds(camera, { width, height });
   const inView = ({ id, labelPoint }: Feature) => {
     const shape = sketchOf(id);
@@ -57,58 +70,53 @@ export function Sketch({ scene, bounds, width, height, lit }: Props) {
   ] as const;
 
   return (
-    <View aria-hidden style={{ width, height, backgroundColor: colors.sea }}>
-      <Svg width={width} height={height}>
-        <G
-          transform={`translate(${camera.x} ${camera.y}) scale(${camera.k})`}
-          strokeLinejoin="round"
-        >
-          {outside.length > 0 && (
-            <Path
-              d={joined(outside)}
-              fill={colors.veil}
-              stroke={colors.neighborEdge}
-              strokeWidth={line(0.5)}
-            />
-          )}
-          {[...new Set(land.map(fillOf))].map((fill) => (
-            <Path
-              key={fill}
-              d={joined(land.filter((state) => fillOf(state) === fill))}
-              fill={fill}
-              stroke={colors.border}
-              strokeWidth={line(0.5)}
-            />
-          ))}
-          {shapes
-            .filter(({ kind }) => shown(kind).length > 0)
-            .map(({ kind, ink, fill, fillOpacity, width }) => (
-              <Path
-                key={kind}
-                d={joined(shown(kind))}
-                stroke={ink}
-                strokeWidth={line(width)}
-                {...{ fill, fillOpacity }}
-              />
-            ))}
-          {(lit?.kind === 'state' || lit?.kind === 'island') && (
-            <Path
-              d={joined([lit])}
-              fill={colors.marks.accent.fill}
-              stroke={colors.marks.accent.ink}
-              strokeWidth={line(1)}
-            />
-          )}
-        </G>
-        {markers !== '' && (
+    <Svg width={width} height={height}>
+      <G transform={`translate(${camera.x} ${camera.y}) scale(${camera.k})`} strokeLinejoin="round">
+        {outside.length > 0 && (
           <Path
-            d={markers}
-            fill={lit ? colors.marks.accent.ink : colors.marker}
-            stroke={colors.halo}
-            strokeWidth={0.8}
+            d={joined(outside)}
+            fill={colors.veil}
+            stroke={colors.neighborEdge}
+            strokeWidth={line(0.5)}
           />
         )}
-      </Svg>
-    </View>
+        {[...new Set(land.map(fillOf))].map((fill) => (
+          <Path
+            key={fill}
+            d={joined(land.filter((state) => fillOf(state) === fill))}
+            fill={fill}
+            stroke={colors.border}
+            strokeWidth={line(0.5)}
+          />
+        ))}
+        {shapes
+          .filter(({ kind }) => shown(kind).length > 0)
+          .map(({ kind, ink, fill, fillOpacity, width }) => (
+            <Path
+              key={kind}
+              d={joined(shown(kind))}
+              stroke={ink}
+              strokeWidth={line(width)}
+              {...{ fill, fillOpacity }}
+            />
+          ))}
+        {(lit?.kind === 'state' || lit?.kind === 'island') && (
+          <Path
+            d={joined([lit])}
+            fill={colors.marks.accent.fill}
+            stroke={colors.marks.accent.ink}
+            strokeWidth={line(1)}
+          />
+        )}
+      </G>
+      {markers !== '' && (
+        <Path
+          d={markers}
+          fill={lit ? colors.marks.accent.ink : colors.marker}
+          stroke={colors.halo}
+          strokeWidth={0.8}
+        />
+      )}
+    </Svg>
   );
 }

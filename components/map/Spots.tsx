@@ -1,4 +1,4 @@
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { TOUCH_SIZE } from '@/constants/theme';
 import { toScreen, type Camera, type Stage } from '@/geo/camera';
@@ -46,13 +46,11 @@ interface Props {
  * One that is out of view waits at the edge, so that all can be reached at any zoom.
  */
 export function Spots({ features, labelOf, onChoose, camera, stage }: Props) {
-  // No one sees these move, so the picture is painted first.
-  const placedFor = useDeferredValue(camera);
   const within = (value: number, size: number) => Math.min(Math.max(value, 0), size) - HALF;
   return (
     <View style={styles.spots}>
       {features.map((feature) => {
-        const { x, y } = toScreen(placedFor, feature.labelPoint);
+        const { x, y } = toScreen(camera, feature.labelPoint);
         const place = { left: within(x, stage.width), top: within(y, stage.height) };
         return (
           <Spot key={feature.id} label={labelOf(feature)} {...place} {...{ feature, onChoose }} />

@@ -93,6 +93,7 @@ export function Tray({ pieces, chosen, drag }: Props) {
         horizontal
         data={pieces}
         initialNumToRender={6}
+        windowSize={5}
         scrollEventThrottle={1}
         onScroll={({ nativeEvent }) => (offset.current = nativeEvent.contentOffset.x)}
         contentContainerStyle={styles.pieces}

@@ -1,10 +1,13 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { gap } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
 import type { Feature } from '@/types/geography';
+import { Later } from '../Later';
 import { ListDialog } from '../ListDialog';
 import { Touch } from '../Touch';
 import { Type } from '../Type';
+
+const ROW_HEIGHT = 52;
 
 interface Props {
   prompt: string;
@@ -15,26 +18,29 @@ interface Props {
   onClose: () => void;
 }
 
-/** Answering without the map. Every row is there at once, for a screen reader to count and reach. */
+/** Answering without the map. Not virtualized, so that a screen reader can reach every row. */
 export function ChoiceList({ prompt, features, labelOf, onChoose, onClose }: Props) {
   const borderColor = useColors().hairline;
+  const inView = Math.ceil(useWindowDimensions().height / ROW_HEIGHT);
+  const rows = features.map((feature) => (
+    <Touch
+      key={feature.id}
+      testID="choice"
+      label={labelOf(feature)}
+      style={[styles.row, { borderColor }]}
+      onPress={() => {
+        onClose();
+        onChoose(feature);
+      }}
+    >
+      <Type>{labelOf(feature)}</Type>
+    </Touch>
+  ));
   return (
     <ListDialog title={prompt} onClose={onClose}>
       <ScrollView>
-        {features.map((feature) => (
-          <Touch
-            key={feature.id}
-            testID="choice"
-            label={labelOf(feature)}
-            style={[styles.row, { borderColor }]}
-            onPress={() => {
-              onClose();
-              onChoose(feature);
-            }}
-          >
-            <Type>{labelOf(feature)}</Type>
-          </Touch>
-        ))}
+        {rows.slice(0, inView)}
+        <Later>{rows.slice(inView)}</Later>
       </ScrollView>
     </ListDialog>
   );
@@ -43,7 +49,7 @@ export function ChoiceList({ prompt, features, labelOf, onChoose, onClose }: Pro
 const styles = StyleSheet.create({
   row: {
     justifyContent: 'center',
-    minHeight: 52,
+    minHeight: ROW_HEIGHT,
     paddingHorizontal: gap.m,
     paddingVertical: gap.xs,
     borderBottomWidth: 1,

@@ -3,16 +3,15 @@ import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import type { MapGeometry, MapSketches } from '../../types/geography';
 import { buildCapitals } from './capitals';
-import { DETAIL, pathPair } from './detail';
+import { pathPair } from './detail';
 import { readElevation } from './elevation';
 import type { Entry } from './entry';
 import { buildIslands } from './islands';
 import { buildLakes } from './lakes';
-import { buildLand, landOf } from './land';
+import { buildLand } from './land';
 import { ALASKA_FRAME, HAWAII_FRAME } from './layout';
 import { required } from './lookup';
 import { readNaturalEarth } from './naturalEarth';
-import { writePath } from './pathData';
 import { buildPeaks } from './peaks';
 import { buildRanges } from './ranges';
 import { buildRivers } from './rivers';
@@ -59,10 +58,7 @@ async function buildBundle(naturalEarthFolder: string, etopo5File: string) {
     districtOfColumbia: pathPair(() => required(land.fine.states.get('DC'), 'D.C.').flat()),
     terrain: buildTerrain(land, readElevation(etopo5File)),
   };
-  const sketches: MapSketches = {
-    country: writePath(landOf(land.sketch, () => true).flat(), DETAIL.sketch.grid),
-    shapes: byId(entries, ({ sketch }) => sketch),
-  };
+  const sketches: MapSketches = byId(entries, ({ sketch }) => sketch);
   return { catalog: entries.map(({ feature }) => feature), geometry, sketches };
 }
 

@@ -20,7 +20,7 @@ export interface Entry {
   /** Orders the catalog. */
   longitude: number;
   outline?: Outline;
-  sketch?: MapSketches['shapes'][string];
+  sketch?: MapSketches[string];
 }
 
 const REGION_IDS: Record<string, RegionId> = {
