@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '@/components/Avatar';
-import { Badge } from '@/components/Badge';
+import { BadgeRow } from '@/components/BadgeRow';
 import { Button } from '@/components/Button';
 import { Card, useCardStyle } from '@/components/Card';
 import { ResumeCard } from '@/components/home/ResumeCard';
@@ -17,6 +17,7 @@ import { TOPIC_IDS } from '@/constants/activities';
 import { gap } from '@/constants/theme';
 import { useCurrentLearner } from '@/hooks/useCurrentLearner';
 import { useOpenAssignmentCount } from '@/hooks/useOpenAssignmentCount';
+import { useScreenShape } from '@/hooks/useScreenShape';
 import { useSettingsStore } from '@/stores/settingsStore';
 import type { Scene } from '@/types/map';
 import type { ScreenProps } from '@/types/navigation';
@@ -27,6 +28,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   const learner = useCurrentLearner();
   const adultMode = useSettingsStore((state) => state.adultMode);
   const openCount = useOpenAssignmentCount();
+  const { isFlat } = useScreenShape();
   const cardStyle = useCardStyle();
   const name = learner?.name ?? 'Guest';
   const switchProfile = () => navigation.reset({ routes: [{ name: 'ProfilePicker' }] });
@@ -58,28 +60,26 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
         </View>
       }
     >
-      <View style={styles.cards}>
+      <View style={isFlat ? styles.tiles : styles.cards}>
         <ResumeCard onResumed={() => navigation.navigate('Round')} />
         <Touch
           label="Explore the map"
           onPress={() => navigation.navigate('Explore')}
-          style={cardStyle}
+          style={[cardStyle, isFlat && styles.half]}
         >
-          <ScenePicture scene={WHOLE_COUNTRY} />
+          {!isFlat && <ScenePicture scene={WHOLE_COUNTRY} />}
           <Row
             leading={<Icon name="compass" size={24} color="accent" />}
             title="Explore the map"
             trailing={<Icon name="chevron-forward" size={18} />}
           />
         </Touch>
-        <Card>
-          <Row
+        <Card style={isFlat && styles.half}>
+          <BadgeRow
             leading={<Icon name="clipboard" size={24} color="accent" />}
             title="My Assignments"
             label={`My Assignments, ${openCount} open`}
-            trailing={
-              <Badge text={`${openCount} open`} tone={openCount > 0 ? 'accent' : 'neutral'} />
-            }
+            badge={{ text: `${openCount} open`, tone: openCount > 0 ? 'accent' : 'neutral' }}
             onPress={() => navigation.navigate('MyAssignments')}
           />
         </Card>
@@ -103,5 +103,6 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
 const styles = StyleSheet.create({
   who: { flexDirection: 'row', alignItems: 'center', gap: 6, flexShrink: 1 },
   cards: { gap: gap.xs },
+  half: { flexGrow: 1, flexBasis: 280 },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: gap.xs },
 });

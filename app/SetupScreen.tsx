@@ -7,6 +7,7 @@ import { Page } from '@/components/Page';
 import { ScopeChoices } from '@/components/ScopeChoices';
 import { ACTIVITY_LABELS, LEVEL_LABELS, LEVELS, TOPICS } from '@/constants/activities';
 import { sceneFor } from '@/geo/scene';
+import { useScreenShape } from '@/hooks/useScreenShape';
 import { QUICK_COUNT, quickPlan, wholePlan } from '@/rules/plans';
 import { countOf, defaultScope, featuresInScope } from '@/rules/scope';
 import { loadLastSeen } from '@/stores/attemptStore';
@@ -42,6 +43,14 @@ export function SetupScreen({ navigation, route }: ScreenProps<'Setup'>) {
     navigation.navigate('Round');
   };
 
+  // A phone on its side has room for little, so the choices come first there.
+  const { isFlat } = useScreenShape();
+  const preview = (
+    <Card>
+      <ScenePicture scene={sceneFor(scope, features)} />
+    </Card>
+  );
+
   return (
     <Page
       title={TOPICS[topic].label}
@@ -55,9 +64,7 @@ export function SetupScreen({ navigation, route }: ScreenProps<'Setup'>) {
         />
       }
     >
-      <Card>
-        <ScenePicture scene={sceneFor(scope, features)} />
-      </Card>
+      {!isFlat && preview}
       <ChipChoice
         title="Activity"
         options={TOPICS[topic].activityTypes}
@@ -88,6 +95,7 @@ export function SetupScreen({ navigation, route }: ScreenProps<'Setup'>) {
           note={isQuick ? 'The ten that you most need to practice.' : undefined}
         />
       )}
+      {isFlat && preview}
     </Page>
   );
 }

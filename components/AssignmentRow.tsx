@@ -3,8 +3,8 @@ import type { Assigned } from '@/rules/assignments';
 import { dayInWords, dueInWords } from '@/rules/dates';
 import { activityTitle } from '@/rules/scope';
 import type { AssignmentStatus } from '@/types/records';
-import { Badge } from './Badge';
-import { Row } from './Row';
+import type { Badge } from './Badge';
+import { BadgeRow } from './BadgeRow';
 
 const BADGES: Record<AssignmentStatus, ComponentProps<typeof Badge>> = {
   open: { text: 'Open', tone: 'neutral', icon: 'ellipse-outline' },
@@ -30,12 +30,12 @@ export function AssignmentRow({ assignment, target, status, ...row }: Props) {
     target.completedAt !== null && `Completed ${dayInWords(target.completedAt)}`,
   ].filter(Boolean);
   return (
-    <Row
+    <BadgeRow
       testID="assignment"
       title={title}
       detail={lines.join('\n')}
       label={[title, BADGES[status].text, ...lines].join(', ')}
-      trailing={<Badge {...BADGES[status]} />}
+      badge={BADGES[status]}
       {...row}
     />
   );

@@ -6,7 +6,7 @@ import { Icon, type IconName } from './Icon';
 import { Touch } from './Touch';
 import { Type } from './Type';
 
-interface Props {
+export interface RowProps {
   title: string;
   detail?: string;
   icon?: IconName;
@@ -14,6 +14,8 @@ interface Props {
   leading?: ReactNode;
   /** Replaces the chevron of a row that can be pressed. */
   trailing?: ReactNode;
+  /** A last line under the words. */
+  under?: ReactNode;
   onPress?: () => void;
   /** What a screen reader says of a pressable row, where title and detail are not enough. */
   label?: string;
@@ -23,8 +25,8 @@ interface Props {
 }
 
 /** A 56 pt row, for grouping inside a Card or a list. */
-export function Row(props: Props) {
-  const { title, detail, icon, leading, trailing, onPress, label, divided, testID } = props;
+export function Row(props: RowProps) {
+  const { title, detail, icon, leading, trailing, under, onPress, label, divided, testID } = props;
   const colors = useColors();
   const style = [styles.row, divided && { borderTopWidth: 1, borderColor: colors.hairline }];
   const content = (
@@ -37,6 +39,7 @@ export function Row(props: Props) {
             {detail}
           </Type>
         ) : null}
+        {under}
       </View>
       {trailing ?? (onPress && <Icon name="chevron-forward" size={18} />)}
     </>

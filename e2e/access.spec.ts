@@ -1,3 +1,4 @@
+import { back, openAdults, openClassroom } from './helpers/adults';
 import { button, expectResults, layer, openApp, radio, startRound } from './helpers/app';
 import { doubleTextSize, layoutFaults } from './helpers/layout';
 import { featureNamed } from './helpers/map';
@@ -62,6 +63,30 @@ async function tour(page, look) {
   await look('Puzzle');
 }
 
+/** Calls `look` on each screen that a class adds. */
+async function tourClassroom(page, look) {
+  await openClassroom(page);
+  await look('Profile Picker');
+  await button(page, 'Learner 1').tap();
+  await button(page, 'My Assignments').tap();
+  await look('My Assignments');
+  await back(page);
+  await openAdults(page);
+  await look('Adult Dashboard');
+  for (const path of [
+    ['Learner 1'],
+    ['Add learner'],
+    ['Settings'],
+    ['Assignments', 'New assignment'],
+  ]) {
+    for (const name of path) {
+      await button(page, name).tap();
+      await look(name);
+    }
+    await back(page, path.length);
+  }
+}
+
 for (const colorScheme of ['light', 'dark']) {
   test(`no axe violation on any learner screen, ${colorScheme}`, async ({ page }) => {
     await page.emulateMedia({ colorScheme });
@@ -80,9 +105,11 @@ for (const [width, height, textSize] of [
   }) => {
     await page.setViewportSize({ width, height });
     await page.emulateMedia({ reducedMotion: 'reduce' });
-    await openApp(page);
     if (textSize === 200) await doubleTextSize(page);
-    await tour(page, (screen) => expect.poll(() => layoutFaults(page), screen).toEqual([]));
+    await openApp(page);
+    const look = (screen) => expect.poll(() => layoutFaults(page), screen).toEqual([]);
+    await tour(page, look);
+    await tourClassroom(page, look);
   });
 }
 
@@ -155,3 +182,18 @@ for (const [topic, kind] of [
     expect((await everythingSaid(page)).join('\n')).not.toContain(name);
   });
 }
+
+test('no state’s blanks or spelling break across lines at 200% text', async ({ page }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await doubleTextSize(page);
+  await openApp(page);
+  await startRound(page, 'States', 'Spell', 'Northeast');
+  for (let item = 1; item <= 11; item++) {
+    await expect.poll(() => layoutFaults(page)).toEqual([]);
+    await spell(page, (await askedByPlace(page, 'state')).name);
+    await expect.poll(() => layoutFaults(page)).toEqual([]);
+    await button(page, 'Next').tap();
+  }
+  await expectResults(page, { correct: 11 });
+});

@@ -3,7 +3,7 @@ import { between, forAll } from '../testing/property';
 import { atlas, FIND_STAGES, PLAYABLE_SCOPES } from '../testing/scopes';
 import { featuresInScope } from '../rules/scope';
 import { holds } from './bounds';
-import { frame, limited, limitsFor, MAX_ZOOM, toMap, toScreen, zoomed } from './camera';
+import { frame, limited, limitsFor, makeStage, MAX_ZOOM, toMap, toScreen, zoomed } from './camera';
 import { cameraFor, COUNTRY, regionCamera } from './framing';
 import { sceneFor } from './scene';
 
@@ -38,6 +38,11 @@ test('a zoom keeps the place under the fingers', () => {
     const after = toScreen(zoomed(camera, factor, about, limitsFor(COUNTRY, stage)), point);
     expect(Math.hypot(after.x - about.x, after.y - about.y)).toBeLessThan(0.001);
   });
+});
+
+test('on a short phone the zoom buttons leave the country its full width', () => {
+  const stage = makeStage(320, 568, [0, 88, 320, 428]);
+  expect(frame(COUNTRY, stage).k * 1000).toBeCloseTo(300);
 });
 
 test('every feature is clear of the bars and buttons, in its region and framed alone', () => {

@@ -29,14 +29,19 @@ export interface CameraLimits {
 export const MAX_ZOOM = 16;
 const FRAME_MARGIN = 10;
 const PAN_SLACK = 90;
-const CONTROLS = { width: 44, height: 148, margin: 16, leastRoom: 230 };
+const CONTROLS = { short: 44, long: 148, margin: 16, leastRoom: 230 };
+const COUNTRY_SHAPE = 1000 / 700;
 
 export function makeStage(width: number, height: number, clear: Bounds): Stage {
   const right = clear[2] - CONTROLS.margin;
   const bottom = clear[3] - CONTROLS.margin / 2;
-  const controls: Bounds = [right - CONTROLS.width, bottom - CONTROLS.height, right, bottom];
-  const hasRoom = sizeOf(clear).height >= CONTROLS.leastRoom;
-  return { width, height, clear, controls: hasRoom ? controls : null };
+  const room = sizeOf(clear);
+  if (room.height < CONTROLS.leastRoom) return { width, height, clear, controls: null };
+  // On a short phone a column of buttons would squeeze the country, so they lie in a row under it.
+  const spare = room.height - room.width / COUNTRY_SHAPE;
+  const isRow = spare > CONTROLS.short / 2 && spare < CONTROLS.long;
+  const [across, down] = isRow ? [CONTROLS.long, CONTROLS.short] : [CONTROLS.short, CONTROLS.long];
+  return { width, height, clear, controls: [right - across, bottom - down, right, bottom] };
 }
 
 export function toScreen(camera: Camera, point: Point): Point {

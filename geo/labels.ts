@@ -47,27 +47,31 @@ function placesFor({ at, beside, fontSize }: LabelRequest, width: number): Bound
   ];
 }
 
-/** Places labels, most important first, so that none overlaps another or an obstacle. */
+/**
+ * Places labels, most important first, so that none overlaps another or an obstacle. A label stays
+ * within the first of `areas` that holds its point, and is left out when none does.
+ */
 export function placeLabels<Request extends LabelRequest>(
   requests: readonly Request[],
   obstacles: readonly Bounds[],
-  view: Bounds,
+  areas: readonly Bounds[],
 ): PlacedLabel<Request>[] {
   const placed: PlacedLabel<Request>[] = [];
-  const isOpen = (box: Bounds) =>
-    box[0] >= view[0] &&
-    box[1] >= view[1] &&
-    box[2] <= view[2] &&
-    box[3] <= view[3] &&
+  const isOpen = (box: Bounds, area: Bounds) =>
+    box[0] >= area[0] &&
+    box[1] >= area[1] &&
+    box[2] <= area[2] &&
+    box[3] <= area[3] &&
     !placed.some((other) => overlaps(box, other.box));
   const isClear = (box: Bounds) => !obstacles.some((obstacle) => overlaps(box, obstacle));
 
   for (const request of requests) {
-    if (!holds(view, request.at)) continue;
+    const area = areas.find((bounds) => holds(bounds, request.at));
+    if (!area) continue;
     for (const text of request.texts) {
       const width = widthOf(text, request.fontSize);
       if (width > (request.maxWidth ?? Infinity)) continue;
-      const places = placesFor(request, width).filter(isOpen);
+      const places = placesFor(request, width).filter((box) => isOpen(box, area));
       const box = places.find(isClear) ?? (request.insists ? places[0] : undefined);
       if (!box) continue;
       placed.push({ request, text, box });

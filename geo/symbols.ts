@@ -1,7 +1,7 @@
 import type { Bounds, Feature, Point } from '@/types/geography';
 import type { Mark, MarkTone } from '@/types/map';
 import type { Atlas } from './atlas';
-import { boundsAround, holds, sizeOf } from './bounds';
+import { boundsAround, grown, holds, sizeOf } from './bounds';
 import { toScreen, type Camera, type Stage } from './camera';
 import { placeLabels, type LabelRequest, type PlacedLabel } from './labels';
 
@@ -23,6 +23,9 @@ export interface NameRequest extends LabelRequest {
 const MARKER_RADIUS = 5.5;
 const BADGE_RADIUS = 7.5;
 const ACCENT_RADIUS = 11;
+/** A tablet is held further off, and has the room for larger markers. */
+const TABLET_SIDE = 600;
+const TABLET_GROWTH = 1.5;
 /** A shape under this many points across could be overlooked, so it gets a marker too. */
 const SPECK = 14;
 /** Further out than this zoom, state names would bury the peaks. */
@@ -43,15 +46,16 @@ export function symbolsFor(
   atlas: Atlas,
   features: readonly Feature[],
   marks: readonly Mark[],
-  camera: Camera,
+  { camera, stage }: { camera: Camera; stage: Stage },
 ): MapSymbol[] {
+  const growth = Math.min(stage.width, stage.height) >= TABLET_SIDE ? TABLET_GROWTH : 0;
   const marked = new Set(marks.map(({ feature }) => feature.id));
   const symbols: MapSymbol[] = [];
   for (const feature of features) {
     const shape = !marked.has(feature.id) && markerShape(atlas, feature, camera.k);
     if (!shape) continue;
     const at = toScreen(camera, feature.labelPoint);
-    symbols.push({ id: feature.id, at, radius: MARKER_RADIUS, shape, tone: null });
+    symbols.push({ id: feature.id, at, radius: MARKER_RADIUS + growth, shape, tone: null });
   }
   for (const { feature, tone } of marks) {
     const { id, labelPoint } = feature;
@@ -62,7 +66,8 @@ export function symbolsFor(
     }
     const at = toScreen(camera, labelPoint);
     const shape = markerShape(atlas, feature, camera.k);
-    if (tone !== 'accent') symbols.push({ id, at, radius: BADGE_RADIUS, shape: null, tone });
+    if (tone !== 'accent')
+      symbols.push({ id, at, radius: BADGE_RADIUS + growth, shape: null, tone });
     else if (shape || isSpeck(atlas, feature, camera.k)) {
       symbols.push({ id, at, radius: ACCENT_RADIUS, shape, tone });
     }
@@ -108,5 +113,6 @@ export function namesFor(
   const obstacles = symbols
     .filter(({ at }) => holds(view, at, ACCENT_RADIUS))
     .map(({ at, radius }) => boundsAround(at, radius - 1));
-  return placeLabels(requests, stage.controls ? [...obstacles, stage.controls] : obstacles, view);
+  const areas = [grown(stage.clear, -2), view];
+  return placeLabels(requests, stage.controls ? [...obstacles, stage.controls] : obstacles, areas);
 }

@@ -14,6 +14,7 @@ export function useFindAnswers(features: readonly Feature[]) {
   const [feedback, setFeedback] = useState<Feedback | null>(null);
   const [flash, setFlash] = useState<{ feature: Feature } | null>(null);
   const lastTap = useRef<TapRecord | null>(null);
+  const zoomedFor = useRef<Feature | null>(null);
 
   useEffect(() => {
     if (!flash) return;
@@ -25,7 +26,7 @@ export function useFindAnswers(features: readonly Feature[]) {
     const asked = askedFeature();
     const item = answerRound(chosen === asked);
     if (!item) return;
-    setFeedback(findFeedback(item, asked, chosen));
+    setFeedback(findFeedback(item, asked, chosen, zoomedFor.current === asked));
     setFlash(chosen === asked ? null : { feature: chosen });
   };
 
@@ -37,6 +38,7 @@ export function useFindAnswers(features: readonly Feature[]) {
     if (isRepeatTap(lastTap.current, record)) return;
     lastTap.current = record;
     if (pick.type === 'feature') return choose(pick.feature);
+    zoomedFor.current = askedFeature();
     setFeedback(ZOOMED);
     return pick.camera;
   };

@@ -1,8 +1,16 @@
 import { useWindowDimensions } from 'react-native';
 
-/** `isWide` has room for a side panel; `isFlat` is a phone on its side, with no room for bars. */
-export function useScreenShape(): { isWide: boolean; isFlat: boolean } {
-  const { width, height } = useWindowDimensions();
+interface ScreenShape {
+  /** There is room for a side panel. */
+  isWide: boolean;
+  /** A phone on its side, with no room for bars. */
+  isFlat: boolean;
+  /** The system text size is so large that crowded lines need shorter words. */
+  hasLargeText: boolean;
+}
+
+export function useScreenShape(): ScreenShape {
+  const { width, height, fontScale } = useWindowDimensions();
   const isFlat = width >= 560 && height < 500;
-  return { isWide: isFlat || width >= 900, isFlat };
+  return { isWide: isFlat || width >= 900, isFlat, hasLargeText: fontScale > 1.3 };
 }

@@ -7,9 +7,9 @@ import { plain } from './names';
 import { featuresInScope } from './scope';
 import { isRepeatTap } from './tapGuard';
 
-const missed = (tries, asked, chosen) => {
+const missed = (tries, asked, chosen, isCloseUp) => {
   const item = { result: 'wrong', tries, stage: tries < 3 ? 'open' : 'revealed' };
-  return findFeedback(item, featureById(asked), featureById(chosen));
+  return findFeedback(item, featureById(asked), featureById(chosen), isCloseUp);
 };
 
 test('a wrong tap names the peak, the second points the way, the third reveals', () => {
@@ -20,6 +20,13 @@ test('a wrong tap names the peak, the second points the way, the third reveals',
     'Look about 100 miles south of it.',
     'Here is Mount Hood.',
   ]);
+});
+
+test('a wrong tap on a zoomed map reads the same whether the answer is near or far', () => {
+  for (const asked of ['peak-mount-hood', 'peak-katahdin']) {
+    const { detail } = missed(1, asked, 'peak-mount-rainier', true);
+    expect(detail).toBe('Try again, here or zoomed out.');
+  }
 });
 
 test('distance and direction are true on the globe, not between the insets', () => {

@@ -20,13 +20,20 @@ export function rightAnswerFeedback(item: AttemptItem, rest = ''): Feedback {
   return { tone: 'correct', text: `Correct, ${how}. ${rest}`.trim() };
 }
 
-/** `item` is the asked item as it stands after the answer. */
-export function findFeedback(item: AttemptItem, asked: Feature, chosen: Feature): Feedback {
+/** `item` is the asked item as it stands after the answer. `isCloseUp` is for a zoomed map. */
+export function findFeedback(
+  item: AttemptItem,
+  asked: Feature,
+  chosen: Feature,
+  isCloseUp = false,
+): Feedback {
   const named = `That is ${spokenName(chosen)}.`;
   if (item.stage === 'solved') return rightAnswerFeedback(item, named);
   const wrong = { tone: 'wrong', text: `Wrong. ${named}` } as const;
   if (item.stage === 'revealed') return { ...wrong, detail: `Here is ${spokenName(asked)}.` };
-  if (item.tries < 2 || !asked.peak || !chosen.peak) return { ...wrong, detail: 'Try again.' };
+  if (item.tries < 2 || !asked.peak || !chosen.peak) {
+    return { ...wrong, detail: isCloseUp ? 'Try again, here or zoomed out.' : 'Try again.' };
+  }
 
   const miles = milesBetween(chosen.peak, asked.peak);
   const rounded = withCommas(miles < 100 ? miles : Math.round(miles / 10) * 10);

@@ -1,4 +1,4 @@
-import { Badge } from '@/components/Badge';
+import { BadgeRow } from '@/components/BadgeRow';
 import { Row } from '@/components/Row';
 import { Type } from '@/components/Type';
 import { momentInWords } from '@/rules/dates';
@@ -16,18 +16,7 @@ export function AttemptRow({ attempt }: { attempt: PastAttempt }) {
     `${COVERAGE_NOTES[attempt.coverage]}${score.correct} of ${score.total} correct`,
     `${score.wrong} wrong, ${score.hinted} hinted, time ${clockTime(attempt.activeMs)}`,
   ];
-  return (
-    <Row
-      testID="attempt"
-      title={activityTitle(attempt)}
-      detail={lines.join('\n')}
-      trailing={
-        attempt.state === 'finished' ? (
-          <Type kind="heading">{accuracyOf(score)}%</Type>
-        ) : (
-          <Badge text="Abandoned" />
-        )
-      }
-    />
-  );
+  const row = { testID: 'attempt', title: activityTitle(attempt), detail: lines.join('\n') };
+  if (attempt.state !== 'finished') return <BadgeRow {...row} badge={{ text: 'Abandoned' }} />;
+  return <Row {...row} trailing={<Type kind="heading">{accuracyOf(score)}%</Type>} />;
 }

@@ -16,7 +16,7 @@ export function ResumeCard({ onResumed }: { onResumed: () => void }) {
     else showToast('That round waited over 30 minutes, so it has ended.');
   };
   return (
-    <Card>
+    <Card style={{ width: '100%' }}>
       <Row
         leading={<Icon name="play-circle" size={28} color="accent" />}
         title="Resume your round"

@@ -13,6 +13,8 @@ import { Touch } from '../Touch';
 import { Type } from '../Type';
 
 const PICTURE = 72;
+/** The picture is drawn this tall and cropped, so that it fills a tile whose words wrap. */
+const TALLEST = 144;
 
 /** The feature that each tile's picture is centered on, and how far around it is shown. */
 const PICTURED: Record<TopicId, [id: string, reach: number] | null> = {
@@ -37,12 +39,14 @@ export function TopicTile({ topic, onPress }: { topic: TopicId; onPress: () => v
   return (
     <Touch label={`${label}, ${detail}`} onPress={onPress} style={[useCardStyle(), styles.tile]}>
       <View style={styles.picture}>
-        <Sketch
-          scene={sceneFor(scope, features)}
-          bounds={bounds}
-          width={PICTURE}
-          height={PICTURE}
-        />
+        <View style={styles.uncropped}>
+          <Sketch
+            scene={sceneFor(scope, features)}
+            bounds={bounds}
+            width={PICTURE}
+            height={TALLEST}
+          />
+        </View>
       </View>
       <View style={styles.words}>
         <Type kind="heading">{label}</Type>
@@ -64,6 +68,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexBasis: 280,
   },
-  picture: { alignSelf: 'flex-start' },
+  picture: { alignSelf: 'stretch', justifyContent: 'center', width: PICTURE, minHeight: PICTURE },
+  uncropped: { position: 'absolute' },
   words: { flex: 1, paddingVertical: gap.xxs },
 });

@@ -57,7 +57,7 @@ export function Picture({ atlas, scene, marks, named, stage, limits, camera, liv
   const isStill = useReducedMotion();
   const lit = marks.find(({ tone }) => tone === 'accent')?.feature;
   const hasShapes = scene.features.some(({ id }) => atlas.outlines[id]);
-  const symbols = symbolsFor(atlas, scene.features, marks, camera);
+  const symbols = symbolsFor(atlas, scene.features, marks, { camera, stage });
   const labels = namesFor(atlas, named, symbols, { camera, stage, textScale });
 
   return (

@@ -9,6 +9,6 @@ export function ScenePicture({ scene }: { scene: Scene }) {
   const window = useWindowDimensions();
   const safe = useSafeAreaInsets();
   const width = Math.min(window.width - safe.left - safe.right, PAGE_WIDTH) - 2 * gap.m - 2;
-  const height = Math.round(Math.min(width * 0.52, window.height * 0.24));
+  const height = Math.round(Math.min(width * 0.52, Math.max(window.height * 0.24, 140)));
   return <Sketch {...{ scene, width, height }} />;
 }

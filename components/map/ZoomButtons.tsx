@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { gap } from '@/constants/theme';
+import { sizeOf } from '@/geo/bounds';
 import type { Bounds } from '@/types/geography';
 import { IconButton } from '../IconButton';
 
@@ -10,8 +11,10 @@ interface Props {
 }
 
 export function ZoomButtons({ place, onZoom, onFit }: Props) {
+  const { width, height } = sizeOf(place);
+  const flexDirection = width > height ? 'row' : 'column';
   return (
-    <View style={[styles.column, { left: place[0], top: place[1] }]}>
+    <View style={[styles.buttons, { left: place[0], top: place[1], flexDirection }]}>
       <IconButton raised icon="add" label="Zoom in" onPress={() => onZoom(2)} />
       <IconButton raised icon="remove" label="Zoom out" onPress={() => onZoom(0.5)} />
       <IconButton raised icon="scan-outline" label="Fit the region" onPress={onFit} />
@@ -19,4 +22,4 @@ export function ZoomButtons({ place, onZoom, onFit }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ column: { position: 'absolute', gap: gap.xs } });
+const styles = StyleSheet.create({ buttons: { position: 'absolute', gap: gap.xs } });

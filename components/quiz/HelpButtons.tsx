@@ -1,6 +1,7 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { corner, floating, gap } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
+import { useScreenShape } from '@/hooks/useScreenShape';
 import { Button } from '../Button';
 import { Icon } from '../Icon';
 import { Touch } from '../Touch';
@@ -13,13 +14,14 @@ interface KeyProps {
 }
 
 export function AnswerKeyButton({ onPress, style }: KeyProps) {
+  const { hasLargeText } = useScreenShape();
   return (
     <Touch label="Answer Key, counts as a hint" onPress={onPress} style={[styles.key, style]}>
-      <Icon name="key-outline" size={18} color="text" />
+      {!hasLargeText && <Icon name="key-outline" size={18} color="text" />}
       <View style={styles.words}>
         <Type kind="control">Answer Key</Type>
         <Type kind="tag" color="secondaryText" style={styles.cost}>
-          counts as a hint
+          {hasLargeText ? 'uses a hint' : 'counts as a hint'}
         </Type>
       </View>
     </Touch>

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { gap } from '@/constants/theme';
 import { TONES } from '@/constants/tones';
+import { useScreenShape } from '@/hooks/useScreenShape';
 import { Icon } from '../Icon';
 import { Type } from '../Type';
 
@@ -40,10 +41,11 @@ interface Props {
 }
 
 export function ScoreStrip({ correct, wrong, hinted, wrongWord, position, total, brief }: Props) {
+  const isWordless = useScreenShape().hasLargeText || brief;
   return (
     <View style={[styles.strip, brief && styles.brief]}>
-      <Count tone="correct" count={correct} word="correct" brief={brief} />
-      <Count tone="wrong" count={wrong} word={wrongWord} brief={brief} />
+      <Count tone="correct" count={correct} word="correct" brief={isWordless} />
+      <Count tone="wrong" count={wrong} word={wrongWord} brief={isWordless} />
       {hinted > 0 && !brief && <Count tone="hinted" count={hinted} word="hinted" brief />}
       <View
         accessible

@@ -5,6 +5,7 @@ import { NO_SUGGESTIONS } from '@/constants/nameInput';
 import { gap } from '@/constants/theme';
 import { featureById } from '@/geo/catalog';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useScreenShape } from '@/hooks/useScreenShape';
 import { blanksFor, spokenLetters } from '@/rules/blanks';
 import { spellFeedback, spokenUpdate, type Feedback } from '@/rules/feedback';
 import { currentItem } from '@/rules/round';
@@ -29,6 +30,7 @@ interface Props {
 export function SpellCard({ round, typed, setTyped, onNext }: Props) {
   const [notice, setNotice] = useState<Feedback | null>(null);
   const field = useRef<TextInput>(null);
+  const { hasLargeText } = useScreenShape();
   const item = currentItem(round);
   const feature = featureById(item.featureId);
   const slots = blanksFor(feature.name, round.level, round.id + feature.id);
@@ -90,7 +92,7 @@ export function SpellCard({ round, typed, setTyped, onNext }: Props) {
           ref={field}
           testID="spelling-input"
           label="Your spelling"
-          placeholder="Type the name"
+          placeholder={hasLargeText ? 'Name' : 'Type the name'}
           autoFocus
           value={typed}
           onChangeText={(text) => !feedback && setTyped(text)}

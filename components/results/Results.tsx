@@ -11,11 +11,10 @@ import { startRound } from '@/stores/roundStore';
 import type { Attempt, AttemptItem, ItemResult } from '@/types/activity';
 import type { Feature } from '@/types/geography';
 import type { Scene } from '@/types/map';
-import { Badge } from '../Badge';
+import { BadgeRow } from '../BadgeRow';
 import { Button } from '../Button';
 import { FeaturePicture } from '../map/FeaturePicture';
 import { MapWithList } from '../map/MapWithList';
-import { Row } from '../Row';
 import { Summary } from './Summary';
 
 const OUTCOMES: Record<ItemResult, string> = {
@@ -29,14 +28,14 @@ function ItemRow({ item, onShow }: { item: AttemptItem; onShow: (feature: Featur
   const result = item.result!;
   const detail = item.typed ? `You typed “${item.typed}”` : summaryOf(feature);
   return (
-    <Row
+    <BadgeRow
       divided
       testID="result-row"
       leading={<FeaturePicture feature={feature} size={44} />}
       title={feature.name}
       detail={detail}
       label={`${feature.name}, ${OUTCOMES[result]}, ${detail}`}
-      trailing={<Badge text={OUTCOMES[result]} tone={result} icon={TONES[result].icon} />}
+      badge={{ text: OUTCOMES[result], tone: result, icon: TONES[result].icon }}
       onPress={() => onShow(feature)}
     />
   );

@@ -1,6 +1,17 @@
-/** Stands in for a phone's 200% text setting, which a browser does not pass to React Native. */
+import { expect } from './test';
+
+/**
+ * Stands in for a phone's 200% text setting, which a browser does not pass to React Native: the app
+ * is told the scale, and its text is enlarged. Call it before the app opens.
+ */
 export async function doubleTextSize(page) {
-  await page.evaluate(() => {
+  await page.route('**/*.js', async (route) => {
+    const script = await (await route.fetch()).text();
+    expect(script.includes('{fontScale:1,')).toBe(true);
+    const body = script.replaceAll('{fontScale:1,', '{fontScale:2,');
+    await route.fulfill({ body, contentType: 'text/javascript; charset=utf-8' });
+  });
+  await page.addInitScript(() => {
     const done = new WeakSet();
     const enlarge = () => {
       const texts = [...document.querySelectorAll('div[dir], h1, h2, span, input')].filter(
@@ -19,12 +30,11 @@ export async function doubleTextSize(page) {
         node.style.lineHeight = `${lineHeight * 2}px`;
       });
     };
-    new MutationObserver(enlarge).observe(document.body, { childList: true, subtree: true });
-    enlarge();
+    new MutationObserver(enlarge).observe(document, { childList: true, subtree: true });
   });
 }
 
-/** Controls under 44 pt, and words or controls that are cut off with no way to scroll to them. */
+/** Controls under 44 pt, words split across lines, and what is cut off beyond any scrolling. */
 export function layoutFaults(page) {
   return page.evaluate(() => {
     const top = [...document.querySelectorAll('[aria-modal=true]')].at(-1) ?? document.body;
@@ -38,6 +48,14 @@ export function layoutFaults(page) {
         faults.push(`small: ${name}`);
       if (!node.matches(controls) && node.scrollWidth > node.clientWidth + 1)
         faults.push(`cut: ${name}`);
+      for (const text of [...node.childNodes].filter(({ data }) => data)) {
+        for (const { 0: word, index } of text.data.matchAll(/[A-Za-z_]{2,14}/g)) {
+          const range = new Range();
+          range.setStart(text, index);
+          range.setEnd(text, index + word.length);
+          if (range.getClientRects().length > 1) faults.push(`split: ${word}`);
+        }
+      }
       let [scrollsX, scrollsY] = [false, false];
       for (let parent = node.parentElement; parent; parent = parent.parentElement) {
         const { overflowX, overflowY } = getComputedStyle(parent);
