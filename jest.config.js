@@ -11,10 +11,6 @@ const phoneProject = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['**/*.test.ts?(x)'],
   testPathIgnorePatterns: [...ignored, pureLogic],
-  // The bottom sheet's worklets need Babel, as they get in Metro.
-  transformIgnorePatterns: require(`jest-expo/${platform}/jest-preset`).transformIgnorePatterns.map(
-    (pattern) => pattern.replace('(?!(', '(?!(@gorhom|'),
-  ),
   setupFiles: ['<rootDir>/testing/setup.js'],
 });
 

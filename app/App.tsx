@@ -38,12 +38,21 @@ function Shell() {
         <View role="main" style={{ flex: 1 }}>
           <Navigator />
           <Later>
-            <StorageNotice />
-            <Toasts />
-            <WarmUp />
+            <Extras />
           </Later>
         </View>
       )}
     </SafeAreaProvider>
+  );
+}
+
+/** A component of its own, so that these modules load after the first screen is painted. */
+function Extras() {
+  return (
+    <>
+      <StorageNotice />
+      <Toasts />
+      <WarmUp />
+    </>
   );
 }

@@ -1,43 +1,39 @@
-import BottomSheet from '@gorhom/bottom-sheet';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { CardSheet } from '@/components/explore/CardSheet';
 import { MapView } from '@/components/map/MapView';
+import { GestureRehearsal, MotionRehearsal } from '@/components/map/Rehearsal';
 import { ClosedOverlay } from '@/components/Overlay';
 import { FindQuiz } from '@/components/quiz/FindQuiz';
+import { SpellQuiz } from '@/components/quiz/SpellQuiz';
+import { prepareCloseUps } from '@/geo/detail';
 import { useAtlasStore } from '@/stores/atlasStore';
 import { RoundScreen } from './RoundScreen';
 
 const PAUSE_MS = 50;
 
-/** Metro runs a module when its export is first read, so an argument here is loaded. */
+/** Metro runs a module when a named import is first read; a default import would run it at once. */
 const load = (..._exports: unknown[]) => null;
 
-function Motion() {
-  return <Animated.View style={useAnimatedStyle(() => ({ opacity: 0 }))} />;
-}
-
-function Gestures() {
-  return (
-    <GestureHandlerRootView>
-      <GestureDetector gesture={Gesture.Race(Gesture.Tap(), Gesture.Pan(), Gesture.Pinch())}>
-        <View collapsable={false} />
-      </GestureDetector>
-    </GestureHandlerRootView>
-  );
+function CloseUps() {
+  const atlas = useAtlasStore((state) => state.atlas);
+  useEffect(() => {
+    if (atlas) prepareCloseUps(atlas);
+  }, [atlas]);
+  return null;
 }
 
 const STEPS: (() => ReactNode)[] = [
-  () => load(Animated.View),
-  Motion,
-  Gestures,
-  () => load(useAtlasStore, MapView, RoundScreen, FindQuiz),
-  ClosedOverlay,
-  () => load(BottomSheet),
+  () => load(MotionRehearsal),
+  () => <MotionRehearsal />,
+  () => <GestureRehearsal />,
+  () => load(useAtlasStore, MapView, RoundScreen, FindQuiz, SpellQuiz),
+  CloseUps,
+  () => <ClosedOverlay />,
+  () => load(CardSheet),
 ];
 
-/** Starts the libraries of the map screens while the learner is still choosing, a step at a time. */
+/** Readies what the map screens need while the learner is still choosing, a step at a time. */
 export function WarmUp() {
   const [index, setIndex] = useState(-1);
   useEffect(() => {

@@ -47,6 +47,7 @@ export function FeatureRows({ features, selected, onSelect, emptyLine }: Props) 
     <FlatList
       data={features}
       initialNumToRender={7}
+      windowSize={9}
       tabIndex={0}
       style={styles.list}
       keyboardShouldPersistTaps="handled"

@@ -1,4 +1,4 @@
-import type { Bounds, PathPair } from '@/types/geography';
+import type { Bounds, MapGeometry, PathPair } from '@/types/geography';
 import { overlaps, sizeOf } from './bounds';
 import { boundsOfPoints, parseRings } from './shape';
 
@@ -13,9 +13,7 @@ export function detailAt(zoom: number): keyof PathPair {
   return zoom > COARSE_ZOOM ? 'path' : 'coarse';
 }
 
-/** The path without the rings that lie wholly outside the view. */
-export function ringsWithin(path: string, view: Bounds): string {
-  if (sizeOf(view).width > WIDE_VIEW) return path;
+function ringsOf(path: string) {
   if (!ringCache.has(path)) {
     const rings = parseRings(path).map((ring) => ({
       path: ring.path,
@@ -23,6 +21,17 @@ export function ringsWithin(path: string, view: Bounds): string {
     }));
     ringCache.set(path, rings);
   }
-  const visible = ringCache.get(path)!.filter(({ bounds }) => overlaps(bounds, view));
+  return ringCache.get(path)!;
+}
+
+/** Does the parsing that the first zoomed view would otherwise wait for. */
+export function prepareCloseUps({ neighbors, terrain }: MapGeometry): void {
+  for (const { path } of [neighbors, ...terrain]) ringsOf(path);
+}
+
+/** The path without the rings that lie wholly outside the view. */
+export function ringsWithin(path: string, view: Bounds): string {
+  if (sizeOf(view).width > WIDE_VIEW) return path;
+  const visible = ringsOf(path).filter(({ bounds }) => overlaps(bounds, view));
   return visible.map((ring) => ring.path).join('');
 }
