@@ -1,7 +1,7 @@
 import type { ActivityType, PeakSetId, SpellingLevel, TopicId } from '@/types/activity';
 import type { FeatureKind, RegionId } from '@/types/geography';
 
-export interface Topic {
+interface Topic {
   label: string;
   kind: FeatureKind;
   one: string;

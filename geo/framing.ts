@@ -16,7 +16,7 @@ export function inRegion(feature: Feature, region: RegionId): boolean {
 }
 
 /** The region's states, and enough more that every feature in play can be tapped. */
-export function sceneBounds(atlas: Atlas, { region, features }: Scene): Bounds {
+function sceneBounds(atlas: Atlas, { region, features }: Scene): Bounds {
   if (region === 'all') return COUNTRY;
   const states = featuresOfKind('state').filter((state) => inRegion(state, region));
   const lakes = features.filter(({ kind }) => kind === 'lake');
@@ -33,7 +33,7 @@ export function worldOf(atlas: Atlas, scene: Scene): Bounds {
 }
 
 /** The feature with enough around it to tell where it is. */
-export function surroundingsOf(atlas: Atlas, feature: Feature): Bounds {
+function surroundingsOf(atlas: Atlas, feature: Feature): Bounds {
   const own = extentOf(atlas, feature);
   const home = feature.stateId ? extentOf(atlas, featureById(feature.stateId)) : own;
   if (feature.stateId === HAWAII_ID) return grown(home, 4);

@@ -4,7 +4,7 @@ import { boundsAround, distanceBetween, unionOf } from './bounds';
 import { frame, MAX_ZOOM, toMap, type Camera, type Stage } from './camera';
 import { FINGER, reachesOf, withoutEnclosing, type Reach } from './reach';
 
-export type Pick =
+type Pick =
   { type: 'feature'; feature: Feature } | { type: 'zoom'; camera: Camera } | { type: 'nothing' };
 
 export interface MapTap {

@@ -14,7 +14,7 @@ export interface Feedback {
 }
 
 /** Says why a right answer did not raise the correct count. */
-export function rightAnswerFeedback(item: AttemptItem, rest = ''): Feedback {
+function rightAnswerFeedback(item: AttemptItem, rest = ''): Feedback {
   if (item.result === 'correct') return { tone: 'correct', text: `Correct! ${rest}`.trim() };
   const how = item.result === 'hinted' ? 'with a hint' : 'this time';
   return { tone: 'correct', text: `Correct, ${how}. ${rest}`.trim() };

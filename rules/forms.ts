@@ -4,7 +4,7 @@ import { defaultScope, whyUnplayable } from './scope';
 import { charactersOf, tidyText } from './text';
 
 /** An entry's clean value, or what is wrong with it in words. */
-export type Checked<Value> =
+type Checked<Value> =
   { value: Value; problem?: undefined } | { value?: undefined; problem: string };
 
 const MOST_NAME_CHARACTERS = 30;

@@ -1,6 +1,6 @@
 import type { AttemptItem } from '@/types/activity';
 
-export interface Score {
+interface Score {
   correct: number;
   wrong: number;
   hinted: number;

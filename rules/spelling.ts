@@ -3,7 +3,7 @@ import { missingLetters, type Slot } from './blanks';
 import { compareLetters } from './letterDiff';
 import { isGenericWord, plain, plainWords } from './names';
 
-export type SpellingVerdict = { type: 'right' | 'wrong' } | { type: 'unscored'; message: string };
+type SpellingVerdict = { type: 'right' | 'wrong' } | { type: 'unscored'; message: string };
 
 /** Longer than any name, with room for stray spaces. */
 export const LONGEST_ANSWER = 60;

@@ -8,7 +8,7 @@ import { seededRandom } from '../rules/random';
 import { featuresInScope } from '../rules/scope';
 import { atlas } from './scopes';
 
-export const FINGER_ERROR = 6;
+const FINGER_ERROR = 6;
 const MOST_TAPS = 8;
 
 const isTappable = (stage, at) =>

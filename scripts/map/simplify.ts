@@ -14,7 +14,7 @@ import {
 } from './plane';
 
 /** How far the outline may move near a point, in map units. */
-export type Tolerance = (point: Pair) => number;
+type Tolerance = (point: Pair) => number;
 
 /** Douglas–Peucker, which keeps the thin barrier islands and reservoirs that area-based methods lose. */
 export function simplifyLine(line: Line, tolerance: Tolerance): Line {
