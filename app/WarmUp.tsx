@@ -6,6 +6,8 @@ import { GestureRehearsal, MotionRehearsal } from '@/components/map/Rehearsal';
 import { ClosedOverlay } from '@/components/Overlay';
 import { FindQuiz } from '@/components/quiz/FindQuiz';
 import { SpellQuiz } from '@/components/quiz/SpellQuiz';
+import type { Atlas } from '@/geo/atlas';
+import { featuresOfKind } from '@/geo/catalog';
 import { prepareCloseUps } from '@/geo/detail';
 import { useAtlasStore } from '@/stores/atlasStore';
 import { RoundScreen } from './RoundScreen';
@@ -15,12 +17,16 @@ const PAUSE_MS = 50;
 /** Metro runs a module when a named import is first read; a default import would run it at once. */
 const load = (..._exports: unknown[]) => null;
 
-function CloseUps() {
+function Parse({ parse }: { parse: (atlas: Atlas) => void }) {
   const atlas = useAtlasStore((state) => state.atlas);
   useEffect(() => {
-    if (atlas) prepareCloseUps(atlas);
-  }, [atlas]);
+    if (atlas) parse(atlas);
+  }, [atlas, parse]);
   return null;
+}
+
+function prepareStates(atlas: Atlas): void {
+  for (const { id } of featuresOfKind('state')) atlas.shapeOf(id);
 }
 
 const STEPS: (() => ReactNode)[] = [
@@ -28,9 +34,10 @@ const STEPS: (() => ReactNode)[] = [
   () => <MotionRehearsal />,
   () => <GestureRehearsal />,
   () => load(useAtlasStore, MapView, RoundScreen, FindQuiz, SpellQuiz),
-  CloseUps,
+  () => <Parse parse={prepareCloseUps} />,
   () => <ClosedOverlay />,
   () => load(CardSheet),
+  () => <Parse parse={prepareStates} />,
 ];
 
 /** Readies what the map screens need while the learner is still choosing, a step at a time. */

@@ -1,8 +1,10 @@
-import type { ReactNode } from 'react';
+import { createContext, memo, useContext, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { gap } from '@/constants/theme';
+import type { Atlas } from '@/geo/atlas';
+import type { Stage } from '@/geo/camera';
 import { useMapColors } from '@/hooks/useMapColors';
 import { useStage } from '@/hooks/useStage';
 import { reloadAtlas, useAtlasStore } from '@/stores/atlasStore';
@@ -21,8 +23,28 @@ interface Props {
   children?: ReactNode;
 }
 
+// Content reaches its place through a context, so that an answer does not render the frame again.
+const Content = createContext<Props>({ map: null });
+
+function Slot({ name }: { name: Exclude<keyof Props, 'map'> }) {
+  return useContext(Content)[name];
+}
+
+function MapSlot({ atlas, stage }: { atlas: Atlas; stage: Stage }) {
+  const { map } = useContext(Content);
+  return map && <MapView {...map} atlas={atlas} stage={stage} />;
+}
+
 /** A full-bleed map under floating bars. The map frames things in the part that they leave clear. */
-export function MapScreen({ map, header, aside, footer, children }: Props) {
+export function MapScreen(props: Props) {
+  return (
+    <Content value={props}>
+      <Frame hasAside={Boolean(props.aside)} />
+    </Content>
+  );
+}
+
+const Frame = memo(function Frame({ hasAside }: { hasAside: boolean }) {
   const backgroundColor = useMapColors().sea;
   const safe = useSafeAreaInsets();
   const atlas = useAtlasStore((state) => state.atlas);
@@ -33,10 +55,16 @@ export function MapScreen({ map, header, aside, footer, children }: Props) {
     <GestureHandlerRootView style={[styles.fill, { backgroundColor }]}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View ref={wholeRef} onLayout={measure} style={styles.whole}>
-          <View style={[styles.over, sides, { paddingTop: safe.top + gap.xs }]}>{header}</View>
-          {atlas && stage && map && <MapView {...map} atlas={atlas} stage={stage} />}
+          <View style={[styles.over, sides, { paddingTop: safe.top + gap.xs }]}>
+            <Slot name="header" />
+          </View>
+          {atlas && stage && <MapSlot atlas={atlas} stage={stage} />}
           <View style={[styles.over, styles.middle, sides]}>
-            {aside && <View style={styles.aside}>{aside}</View>}
+            {hasAside && (
+              <View style={styles.aside}>
+                <Slot name="aside" />
+              </View>
+            )}
             <View ref={clearRef} testID="clear-area" onLayout={measure} style={styles.clear}>
               {!atlas && (
                 <EmptyNote
@@ -52,14 +80,14 @@ export function MapScreen({ map, header, aside, footer, children }: Props) {
           <View
             style={[styles.over, styles.footer, sides, { paddingBottom: safe.bottom + gap.xs }]}
           >
-            {footer}
+            <Slot name="footer" />
           </View>
-          {children}
+          <Slot name="children" />
         </View>
       </KeyboardAvoidingView>
     </GestureHandlerRootView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },

@@ -9,6 +9,7 @@ import { useMapCamera, type MapHandle } from '@/hooks/useMapCamera';
 import type { Feature, Point } from '@/types/geography';
 import type { Framing, Mark, Scene } from '@/types/map';
 import { Later } from '../Later';
+import { MarksContext } from './Marked';
 import { Picture } from './Picture';
 import { Spots } from './Spots';
 import { TouchSurface } from './TouchSurface';
@@ -79,7 +80,9 @@ export function MapView(props: MapContent & { atlas: Atlas; stage: Stage }) {
 
   return (
     <View testID="map" aria-busy={isFlying} style={StyleSheet.absoluteFill}>
-      <Picture {...{ atlas, scene, marks, named, stage, limits, camera }} live={rig.live} />
+      <MarksContext value={{ marks, named }}>
+        <Picture {...{ atlas, scene, stage, limits, camera }} live={rig.live} />
+      </MarksContext>
       <TouchSurface rig={rig} limits={limits} onTap={tapAt} />
       <Later>
         {onChoose && (
